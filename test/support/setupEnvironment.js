@@ -1,0 +1,3 @@
+import { ADMIN_ENVIRONMENT } from '../../dev/backend/settings';
+
+Object.assign(process.env, ADMIN_ENVIRONMENT);
