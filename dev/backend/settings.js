@@ -1,5 +1,7 @@
 const path = require('node:path');
 
+const { PROJECT_ID } = require('../localConfig');
+
 /** Added to every port, so that several checkouts or test runs can share one machine. */
 const PORT_OFFSET = Number(process.env.FINDLING_PORT_OFFSET ?? 0);
 
@@ -20,7 +22,6 @@ const BASE_PORTS = {
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const RUN_DIRECTORY = path.join(ROOT_DIRECTORY, '.local', String(PORT_OFFSET));
 const MAIL_DIRECTORY = path.join(RUN_DIRECTORY, 'mail');
-const PROJECT_ID = 'demo-findling';
 const LOOPBACK_HOST = '127.0.0.1';
 const PORTS = Object.fromEntries(
   Object.entries(BASE_PORTS).map(([name, port]) => [name, port + PORT_OFFSET]),
