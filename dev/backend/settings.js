@@ -1,31 +1,16 @@
 const path = require('node:path');
 
 const { PROJECT_ID } = require('../localConfig');
+const { getPorts } = require('../ports');
 
 /** Added to every port, so that several checkouts or test runs can share one machine. */
 const PORT_OFFSET = Number(process.env.FINDLING_PORT_OFFSET ?? 0);
-
-const BASE_PORTS = {
-  auth: 9000,
-  firestore: 9001,
-  firestoreWebSocket: 9002,
-  functions: 9003,
-  hub: 9004,
-  logging: 9005,
-  eventarc: 9006,
-  tasks: 9007,
-  smtp: 9008,
-  metro: 8081,
-  preview: 8082,
-};
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const RUN_DIRECTORY = path.join(ROOT_DIRECTORY, '.local', String(PORT_OFFSET));
 const MAIL_DIRECTORY = path.join(RUN_DIRECTORY, 'mail');
 const LOOPBACK_HOST = '127.0.0.1';
-const PORTS = Object.fromEntries(
-  Object.entries(BASE_PORTS).map(([name, port]) => [name, port + PORT_OFFSET]),
-);
+const PORTS = getPorts(PORT_OFFSET);
 
 /** Points the Admin SDK of a process at the emulators. */
 const ADMIN_ENVIRONMENT = {
