@@ -1,0 +1,15 @@
+/** Returns "Synced", or what stands in the way, such as "Offline · Pending 1". */
+export function describeSyncStatus({
+  isOffline,
+  isSessionExpired,
+  localError,
+  pendingCount,
+  failedCount,
+}) {
+  const parts = [];
+  if (isOffline) parts.push('Offline');
+  else if (isSessionExpired || localError) parts.push('Paused');
+  if (pendingCount > 0) parts.push(`Pending ${pendingCount}`);
+  if (failedCount > 0) parts.push(`Failed ${failedCount}`);
+  return parts.join(' · ') || 'Synced';
+}

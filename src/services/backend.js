@@ -1,0 +1,38 @@
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+
+import { createAuthService } from './authService';
+import { createFirebaseClient } from './firebaseClient';
+import { createFunctionCaller } from './functionCaller';
+import { createMediaStore } from './mediaStore';
+import { createRowReader } from './rowReader';
+import { createRowWriter } from './rowWriter';
+
+/** Everything the app asks of the server. A failed request rejects with a BackendError. */
+export function createBackend({ config, device, appName }) {
+  const { functionsUrl } = config;
+  const { auth, firestore, closeClient } = createFirebaseClient({
+    config,
+    authPersistence: device.authPersistence,
+    appName,
+  });
+  const callFunction = createFunctionCaller({ auth, functionsUrl });
+
+  return {
+    ...createAuthService({ auth, callFunction }),
+    ...createRowReader(firestore),
+    ...createRowWriter(firestore),
+    mediaStore: createMediaStore({
+      callFunction,
+      functionsUrl,
+      readBase64: device.photos.readBase64,
+    }),
+    inspectLink: (url) => callFunction('inspectLink', { url }),
+    submitReport: (report) => callFunction('submitReport', report),
+    deleteAccount: () => callFunction('deleteAccount', {}),
+
+    // Firestore cannot see the phone's connectivity, and would back off for up to a minute after it returns.
+    setNetworkEnabled: (isEnabled) =>
+      isEnabled ? enableNetwork(firestore) : disableNetwork(firestore),
+    close: closeClient,
+  };
+}

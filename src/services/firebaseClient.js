@@ -1,0 +1,23 @@
+import { deleteApp, initializeApp } from 'firebase/app';
+import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore, terminate } from 'firebase/firestore';
+
+/** `appName` tells several clients in one process apart. */
+export function createFirebaseClient({ config, authPersistence, appName }) {
+  const app = initializeApp(config.firebase, appName);
+  const auth = initializeAuth(app, { persistence: authPersistence });
+  const firestore = getFirestore(app);
+
+  if (config.emulators) {
+    const { host, authPort, firestorePort } = config.emulators;
+    connectAuthEmulator(auth, `http://${host}:${authPort}`, { disableWarnings: true });
+    connectFirestoreEmulator(firestore, host, firestorePort);
+  }
+
+  async function closeClient() {
+    await terminate(firestore);
+    await deleteApp(app);
+  }
+
+  return { auth, firestore, closeClient };
+}

@@ -1,0 +1,87 @@
+// Every Firestore query that the app makes. Each needs its index in firestore.indexes.json.
+// `since` is a server time in ms, and `afterRow` is the last row of the previous page.
+import {
+  collection,
+  documentId,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  where,
+} from 'firebase/firestore';
+
+import { toTimestamp } from './documents';
+import { PLACE_KINDS } from '../../functions/shared/kinds';
+import { USER_QUERY_MAX_RESULTS } from '../../functions/shared/limits';
+
+const OWNER_FIELDS = { items: 'ownerId', collections: 'ownerId', notes: 'authorId' };
+
+function pageByTime(field, direction, { since = 0, afterRow, maxCount }) {
+  const constraints = [
+    where(field, '>', toTimestamp(since)),
+    orderBy(field, direction),
+    orderBy(documentId(), direction),
+  ];
+  if (afterRow) constraints.push(startAfter(toTimestamp(afterRow[field]), afterRow.id));
+  if (maxCount) constraints.push(limit(maxCount));
+  return constraints;
+}
+
+/** For each query name, a function from its parameters to `[collectionPath, ...constraints]`. */
+const QUERY_DEFINITIONS = {
+  ownRows: ({ tableName, userId, ...page }) => [
+    tableName,
+    where(OWNER_FIELDS[tableName], '==', userId),
+    ...pageByTime('serverUpdatedAt', 'asc', page),
+  ],
+  latestOwnRow: ({ tableName, userId }) => [
+    tableName,
+    where(OWNER_FIELDS[tableName], '==', userId),
+    ...pageByTime('serverUpdatedAt', 'desc', { maxCount: 1 }),
+  ],
+  follows: ({ userId }) => ['follows', where('followerId', '==', userId)],
+  followers: ({ userId }) => ['follows', where('followeeId', '==', userId)],
+  blocks: ({ userId }) => ['blocks', where('blockerId', '==', userId)],
+  usersByHandlePrefix: ({ prefix }) => [
+    'users',
+    where('handle', '>=', prefix),
+    where('handle', '<', `${prefix}\uf8ff`),
+    orderBy('handle'),
+    limit(USER_QUERY_MAX_RESULTS),
+  ],
+  feedRows: ({ userId, ...page }) => [
+    `feed/${userId}/rows`,
+    ...pageByTime('serverCreatedAt', 'desc', page),
+  ],
+  personPlaces: ({ ownerId, ...page }) => [
+    'items',
+    where('ownerId', '==', ownerId),
+    where('isPrivate', '==', false),
+    where('deletedAt', '==', null),
+    where('kind', 'in', PLACE_KINDS),
+    ...pageByTime('serverUpdatedAt', 'asc', page),
+  ],
+  personCollections: ({ ownerId, ...page }) => [
+    'collections',
+    where('ownerId', '==', ownerId),
+    where('visibility', '==', 'followers'),
+    where('deletedAt', '==', null),
+    ...pageByTime('serverUpdatedAt', 'asc', page),
+  ],
+  conversations: ({ userId, ...page }) => [
+    'conversations',
+    where('memberIds', 'array-contains', userId),
+    ...pageByTime('serverUpdatedAt', 'desc', page),
+  ],
+  messages: ({ conversationId, ...page }) => [
+    `conversations/${conversationId}/messages`,
+    ...pageByTime('serverCreatedAt', 'desc', page),
+  ],
+};
+
+export const QUERY_NAMES = Object.keys(QUERY_DEFINITIONS);
+
+export function buildQuery(firestore, queryName, parameters) {
+  const [collectionPath, ...constraints] = QUERY_DEFINITIONS[queryName](parameters);
+  return query(collection(firestore, collectionPath), ...constraints);
+}

@@ -1,0 +1,30 @@
+import { isLiveRow } from '../domain/rows';
+
+/** Caches `computeValue(object)` for as long as that immutable table or row exists. */
+export function memoizeByIdentity(computeValue) {
+  const valuesByObject = new WeakMap();
+  return function getValue(object) {
+    if (!valuesByObject.has(object)) valuesByObject.set(object, computeValue(object));
+    return valuesByObject.get(object);
+  };
+}
+
+/** Returns the rows of a table that are not deleted, newest first. */
+export const listLiveRows = memoizeByIdentity((table) =>
+  [...table.values()].filter(isLiveRow).sort((first, second) => second.createdAt - first.createdAt),
+);
+
+/** Returns the pending and failed rows of a table. The push queue is derived from these. */
+export const listUnsyncedRows = memoizeByIdentity((table) =>
+  [...table.values()].filter((row) => row.syncState !== 'synced'),
+);
+
+/** Returns a collection's items in order, without those that are deleted or not in `itemTable`. */
+export function listCollectionItems(collection, itemTable) {
+  return collection.itemIds.map((itemId) => itemTable.get(itemId)).filter(isLiveRow);
+}
+
+/** Returns the profile of the signed-in user or of a person stored on this phone, or undefined. */
+export function selectPerson(tables, userId) {
+  return tables.profile.get(userId) ?? tables.people.get(userId);
+}

@@ -1,0 +1,30 @@
+import { listUnsyncedRows, memoizeByIdentity } from './selectors';
+import { markPending, SYNCED_TABLE_NAMES } from '../domain/rows';
+
+/** Returns `{ pendingEntries, failedEntries }`, where an entry is `{ tableName, row }`. */
+export const selectUnsyncedEntries = memoizeByIdentity((tables) => {
+  const entries = SYNCED_TABLE_NAMES.flatMap((tableName) =>
+    listUnsyncedRows(tables[tableName]).map((row) => ({ tableName, row })),
+  );
+  return {
+    pendingEntries: entries.filter(({ row }) => row.syncState === 'pending'),
+    failedEntries: entries.filter(({ row }) => row.syncState === 'failed'),
+  };
+});
+
+export function retryFailedRow(account, tableName, rowId) {
+  return account.database.write((batch) => {
+    const row = batch.getRow(tableName, rowId);
+    if (row?.syncState === 'failed') batch.putRow(tableName, markPending(row));
+  });
+}
+
+/** Returns a failed row to its last synced copy, or deletes it if it never reached the server. */
+export function discardFailedRow(account, tableName, rowId) {
+  return account.database.write((batch) => {
+    const row = batch.getRow(tableName, rowId);
+    if (row?.syncState !== 'failed') return;
+    if (row.baseRow) batch.putRow(tableName, { ...row.baseRow, syncState: 'synced' });
+    else batch.deleteRow(tableName, rowId);
+  });
+}

@@ -1,0 +1,51 @@
+import isEqual from 'fast-deep-equal';
+
+import { pushRows } from './pushRows';
+import { createSyncTask } from './syncTask';
+import { isRefusal } from '../domain/errors';
+import { omitLocalFields } from '../domain/rows';
+
+const ITEM_BATCH_SIZE = 100;
+
+/** A new row waits for its photo. An edit, which may make the row private, does not. */
+function isReadyToPush({ row }) {
+  if (!row.hasPendingPhoto || row.deletedAt) return true;
+  return Boolean(row.baseRow) && !isEqual(omitLocalFields(row), row.baseRow);
+}
+
+/** Consecutive items share a transaction. Other rows go singly, within the rules' access-call limit. */
+function takeNextBatch(entries) {
+  const leadingEntries = entries.slice(0, ITEM_BATCH_SIZE);
+  const otherIndex = leadingEntries.findIndex(({ tableName }) => tableName !== 'items');
+  return otherIndex === -1 ? leadingEntries : leadingEntries.slice(0, Math.max(otherIndex, 1));
+}
+
+/** Sends the pending queue to the server. */
+export function createPushWorker(context) {
+  const { connection, pendingQueue } = context;
+
+  async function pushBatch(entries) {
+    try {
+      await pushRows(
+        context,
+        entries[0].tableName,
+        entries.map(({ row }) => row),
+      );
+    } catch (error) {
+      // Rules also refuse a request whose session ended in flight, which is no fault of the row.
+      if (!isRefusal(error) || !connection.canSync()) throw error;
+      if (entries.length === 1) await pendingQueue.recordFailure(entries[0]);
+      else for (const entry of entries) await pushBatch([entry]);
+    }
+  }
+
+  const requestRun = createSyncTask(context, async () => {
+    const entries = takeNextBatch(pendingQueue.listEntries().filter(isReadyToPush));
+    if (entries.length === 0) return;
+    await pushBatch(entries);
+    requestRun();
+  });
+  pendingQueue.addListener(requestRun);
+
+  return { requestRun };
+}

@@ -1,0 +1,95 @@
+import { createConnection } from './connection';
+import { createPendingQueue } from './pendingQueue';
+import { createScheduler } from './scheduler';
+import { createWorkers } from './workers';
+
+/** Runs one account's workers whenever the phone is connected and Auth's user is `userId`. */
+export function createSyncEngine({ userId, database, backend, device }) {
+  const scheduler = createScheduler();
+  const connection = createConnection(scheduler);
+  const pendingQueue = createPendingQueue({ database, scheduler });
+  const workers = createWorkers({
+    userId,
+    database,
+    backend,
+    device,
+    scheduler,
+    connection,
+    pendingQueue,
+  });
+  const { store } = connection;
+  let unsubscribeFunctions = [];
+  let stopListenerFunctions = null;
+
+  /** Resolves when every worker has finished or failed once. */
+  async function syncNow() {
+    await Promise.all(Object.values(workers).map((worker) => worker.requestRun()));
+  }
+
+  function updateListeners() {
+    if (connection.canSync() && device.appState.isActive()) {
+      stopListenerFunctions ??= Object.values(workers).flatMap(
+        (worker) => worker.startListening?.() ?? [],
+      );
+    } else {
+      stopListenerFunctions?.forEach((stopListener) => stopListener());
+      stopListenerFunctions = null;
+    }
+  }
+
+  function applyConditions(conditions) {
+    store.setState(conditions);
+    updateListeners();
+    syncNow();
+  }
+
+  function handleConnectivity(isConnected) {
+    if (isConnected === store.getState().isConnected) return;
+    backend.setNetworkEnabled(isConnected);
+    applyConditions({ isConnected });
+  }
+
+  function handleAppState(isActive) {
+    updateListeners();
+    if (isActive) syncNow();
+  }
+
+  /** Resolves once the phone has reported its connectivity, and Auth its user. */
+  function waitForConditions() {
+    return new Promise((resolve) => {
+      const unsubscribe = store.subscribe(resolveIfKnown);
+      function resolveIfKnown({ isConnected, isAuthenticated }) {
+        if (isConnected === null || isAuthenticated === null) return;
+        unsubscribe();
+        resolve();
+      }
+      resolveIfKnown(store.getState());
+    });
+  }
+
+  return {
+    store,
+    workers,
+    syncNow,
+    waitForConditions,
+    deferRows: pendingQueue.deferRows,
+    isRowDeferred: pendingQueue.isRowDeferred,
+
+    start() {
+      store.setState({ isStarted: true });
+      unsubscribeFunctions = [
+        device.network.subscribe(handleConnectivity),
+        device.appState.subscribe(handleAppState),
+        backend.watchUserId((authUserId) =>
+          applyConditions({ isAuthenticated: authUserId === userId }),
+        ),
+      ];
+    },
+
+    stop() {
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+      applyConditions({ isStarted: false });
+      scheduler.stop();
+    },
+  };
+}

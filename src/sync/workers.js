@@ -1,0 +1,21 @@
+import { createLinkWorker } from './linkWorker';
+import { createPhotoWorker } from './photoWorker';
+import { createProfileWorker } from './profileWorker';
+import { createPullWorker } from './pullWorker';
+import { createPushWorker } from './pushWorker';
+
+/**
+ * A worker has `requestRun()`, which brings its part up to date, and optionally `startListening()`,
+ * which keeps it so while the app is in the foreground and returns a function that stops.
+ */
+export function createWorkers(context) {
+  return {
+    push: createPushWorker(context),
+    photos: createPhotoWorker(context),
+    links: createLinkWorker(context),
+    profile: createProfileWorker(context),
+    items: createPullWorker(context, 'items'),
+    collections: createPullWorker(context, 'collections'),
+    notes: createPullWorker(context, 'notes'),
+  };
+}
