@@ -1,0 +1,50 @@
+import { ADDRESS_MAX_LENGTH, TITLE_MAX_LENGTH } from '../limits.js';
+import { truncateText } from '../text.js';
+import { cleanText, isOwnSiteName, removeTitleNoise } from './titleNoise.js';
+
+// Bounds the work of the title patterns, and leaves room for the noise that they remove.
+const LINE_MAX_LENGTH = TITLE_MAX_LENGTH + ADDRESS_MAX_LENGTH;
+// Letters and digits of any script: everything but punctuation, symbols and emoji.
+const WORD_CHARACTER_PATTERN = /[a-z\d\u00c0-\u1fff\u3040-\ud7ff]/i;
+const OTHER_LINK_PATTERN = /\b(?:https?:\/\/|(?:Location: )?geo:|ge0:\/\/|om:\/\/)\S*/gi;
+const LEADING_PUNCTUATION_PATTERN = /^[\s)\]>”»」】.,;:!?，。|–—-]+/;
+const TRAILING_PUNCTUATION_PATTERN = /(?:[\s([<“«「【,;:：|–—-]|\s["']){1,8}$/;
+const SENTENCE_LEAD_IN_PATTERN = /[:：?!(] ?$/;
+const PHONE_OR_RATING_PATTERN = /^[+(]?[\d ().-]{7,}$|[★☆⭐]/;
+const NAME_ADDRESS_SEPARATOR = ' · ';
+
+export const EMPTY_CAPTION = { title: null, address: null, isRemark: false };
+
+/** Returns the lines of `text` that have words, without other links. */
+function splitLines(text) {
+  return text
+    .replace(OTHER_LINK_PATTERN, '')
+    .split(/[\r\n]+/)
+    .map((line) => truncateText(cleanText(line), LINE_MAX_LENGTH))
+    .filter((line) => WORD_CHARACTER_PATTERN.test(line));
+}
+
+/** Returns whether the link is part of a sentence, such as "You have to see this: <link>". */
+function isLinkInSentence({ textBefore, textAfter }) {
+  const lineBefore = textBefore.slice(textBefore.lastIndexOf('\n') + 1);
+  const lineAfter = textAfter.split('\n')[0].trim();
+  return SENTENCE_LEAD_IN_PATTERN.test(lineBefore) || lineAfter !== '';
+}
+
+/**
+ * Reads the text around a link into `{ title, address, isRemark }`. Map apps share a name and an
+ * address on separate lines. `isRemark` means that the title is a person's words and not a name.
+ */
+export function parseCaption(link, { isPlace, ownNames }) {
+  if (!link.textBefore && !link.textAfter) return EMPTY_CAPTION;
+  const linesBefore = splitLines(link.textBefore.replace(TRAILING_PUNCTUATION_PATTERN, ''));
+  const linesAfter = splitLines(link.textAfter.replace(LEADING_PUNCTUATION_PATTERN, ''));
+  const [title = null, ...detailLines] = (linesBefore.length > 0 ? linesBefore : linesAfter)
+    .map((line) => removeTitleNoise(line, ownNames))
+    .flatMap((line) => (isPlace ? line.split(NAME_ADDRESS_SEPARATOR) : line))
+    .filter((line) => line && !isOwnSiteName(line, ownNames));
+  const addressLines = detailLines.filter(
+    (line) => isPlace && /[\d,]/.test(line) && !PHONE_OR_RATING_PATTERN.test(line),
+  );
+  return { title, address: addressLines.join(', ') || null, isRemark: isLinkInSentence(link) };
+}

@@ -1,0 +1,56 @@
+/** Pages of one place that carry no position. siteRules.js describes the row format. */
+export const PLACE_SITES = [
+  // Short links of map apps
+  ['Google Maps', 'maps.app.goo.gl g.page', /^\/\w/],
+  ['Google Maps', 'goo.gl', /^\/maps\/\w/],
+  ['HERE WeGo', 'her.is', /^\/\w/],
+  ['2GIS', 'go.2gis.com', /^\/\w/],
+  ['Amap', 'surl.amap.com', /^\/\w/],
+  ['Baidu Maps', 'j.map.baidu.com', /^\/\w/],
+  ['KakaoMap', 'kko.to kko.kakao.com', /^\/[\w-]/],
+  ['MapQuest', 'mapq.st', /^\/\w/],
+  ['what3words', 'what3words.com w3w.co', /^\/[^/.?#]+\.[^/.?#]+\.[^/.?#]+/],
+
+  // Sights and the outdoors
+  [
+    'Tripadvisor',
+    'tripadvisor.*',
+    /^\/(?:Attraction|Hotel)_Review-(?:g\d+-d\d+-Reviews-(?:or\d+-)?([^-.?#]+))?/,
+    /^\/Tourism-g\d+-([^-.?#]+)/,
+  ],
+  ['Atlas Obscura', 'atlasobscura.com', /^\/places\/([^/?#]+)/],
+  ['Foursquare', 'foursquare.com', /\/(?:v|venue)\/([^/?#]+)/],
+  ['Foursquare', '4sq.com', /^\/\w/],
+  ['Lonely Planet', 'lonelyplanet.com', /\/(?:attractions|points-of-interest)\/([^/?#]+)/],
+  ['Wanderlog', 'wanderlog.com', /\/place\/details\/\d+(?:\/([^/?#]+))?/],
+  ['Wikimapia', 'wikimapia.org', /^\/\d+\/(?:\w\w\/)?([^/?#]*)/],
+  ['GeoNames', 'geonames.org', /^\/\d+(?:\/([^/?#.]+))?/],
+  ['UNESCO', 'whc.unesco.org', /^\/\w\w\/list\/\d/],
+  ['National Park Service', 'nps.gov', /^\/[a-z]{4}(?:\/(?:index\.htm)?)?$/],
+  ['National Trust', 'nationaltrust.org.uk', /^\/visit\/[^/?#]+\/([^/?#]+)/],
+  ['English Heritage', 'english-heritage.org.uk', /^\/visit\/places\/([^/?#]+)/],
+  ['AllTrails', 'alltrails.com', /\/(?:trail|parks|poi)\/[^/]+\/[^/]+\/([^/?#]+)/],
+  ['komoot', 'komoot.*', /\/highlight\/\d/],
+  ['park4night', 'park4night.com', /\/(?:place|lieu)\/\d/],
+  ['Naver', 'place.naver.com', /^\/\w+\/\d/],
+  ['马蜂窝', 'mafengwo.cn', /^\/poi\/\d/],
+
+  // Hotels and rentals
+  ['Booking.com', 'booking.com', /^\/hotel\/\w\w\/([^/?#.]+)/, /^\/Share-/],
+  ['Airbnb', 'airbnb.*', /^\/rooms\/(?:plus\/)?\d/, /^\/h\/([^/?#]+)/],
+  ['Expedia', 'expedia.*', /-Hotels?-([^/?#.]+)\.h\d+\./, /\.h\d+\.\w/],
+  ['Hotels.com', 'hotels.com', /^\/ho\d+(?:\/([^/?#]+))?/],
+  ['Agoda', 'agoda.com', /\/([^/?#]+)\/hotel\//],
+  ['Hostelworld', 'hostelworld.com', /\/p\/\d+\/([^/?#]+)/, /\/hosteldetails\.php\/([^/?#]+)/],
+  ['Vrbo', 'vrbo.com', /^\/\d{4}/],
+  [
+    'Trip.com',
+    'trip.com ctrip.com',
+    /-hotel-detail-\d+\/([^/?#]+)/,
+    /\/attraction\/[^/]+\/([^/?#]+)-\d/,
+    /\/hotels\/(?:detail|\d)|\/sight\/\w+\/\d/,
+  ],
+  ['じゃらん', 'jalan.net', /^\/(?:yad\d|kankou\/spt_)/],
+  ['楽天トラベル', 'travel.rakuten.co.jp', /^\/HOTEL\/\d/],
+  ['MakeMyTrip', 'makemytrip.com', /^\/hotels\/([^/?#]+)-details-/],
+];
