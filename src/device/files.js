@@ -1,0 +1,33 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { deleteIfExists } from './fileSystem';
+
+async function pickFile() {
+  // No type filter: file providers report CSV and JSON under inconsistent MIME types.
+  const result = await getDocumentAsync({ copyToCacheDirectory: true });
+  if (result.canceled) return null;
+  const [{ name, uri }] = result.assets;
+  const file = new File(uri);
+  return { fileName: name, sizeBytes: file.size, readBytes: () => file.bytes() };
+}
+
+function getExportDirectory() {
+  return new Directory(Paths.cache, 'exports');
+}
+
+function createExportFile(fileName) {
+  const file = new File(getExportDirectory(), fileName);
+  file.create({ intermediates: true, overwrite: true });
+  return {
+    appendBytes: (bytes) => file.write(bytes, { append: true }),
+    shareFile: ({ mimeType }) => shareAsync(file.uri, { mimeType }),
+  };
+}
+
+async function deleteExportFiles() {
+  deleteIfExists(getExportDirectory());
+}
+
+export const files = { pickFile, createExportFile, deleteExportFiles };
