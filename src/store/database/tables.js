@@ -23,6 +23,8 @@ export const ACCOUNT_TABLES = {
 
   // State of this phone alone. Deleting a cursor makes its rows be pulled again.
   cursors: 64,
+  imports: 64,
+  importChanges: 8,
   values: 1,
 };
 
