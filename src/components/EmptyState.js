@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Headline } from './Headline';
+import { Icon } from './Icon';
+import { Stamp } from './Stamp';
+import { SPACING } from '../theme/metrics';
+
+const LAYOUTS = {
+  regular: { stampSize: 168, titleVariant: 'section', messageVariant: 'body', buttonSize: 'large' },
+  compact: { stampSize: 80, titleVariant: 'title', messageVariant: 'caption', buttonSize: 'small' },
+};
+
+/** Says why there is nothing to show and offers the next step. `action` holds Button props. */
+export function EmptyState({
+  title,
+  accent,
+  message,
+  icon,
+  isCompact = false,
+  stampText = isCompact ? 'Keep what you find' : 'Findling · Keep what you find · No. 000',
+  action,
+  style,
+  children,
+}) {
+  const { stampSize, titleVariant, messageVariant, buttonSize } = isCompact
+    ? LAYOUTS.compact
+    : LAYOUTS.regular;
+
+  return (
+    <View style={[styles.container, isCompact ? styles.compact : styles.regular, style]}>
+      <Stamp text={stampText} size={stampSize}>
+        {icon && <Icon name={icon} size={stampSize * 0.3} tone="accent" />}
+      </Stamp>
+      <View style={styles.texts}>
+        <Headline variant={titleVariant} accent={accent} isCentered>
+          {title}
+        </Headline>
+        {Boolean(message) && (
+          <AppText variant={messageVariant} tone="secondary" isCentered>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action && <Button variant="secondary" size={buttonSize} {...action} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', justifyContent: 'center' },
+  regular: { flexGrow: 1, gap: 26, paddingBottom: 64, paddingTop: SPACING.xl },
+  compact: { gap: SPACING.md, paddingVertical: SPACING.xl },
+  texts: { gap: SPACING.sm, maxWidth: 320, width: '100%' },
+});

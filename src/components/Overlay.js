@@ -1,0 +1,95 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { createContext, useContext, useId, useLayoutEffect, useState } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { useBackHandler } from '../hooks/useBackHandler';
+import { DURATIONS_MS } from '../theme/metrics';
+import { useStyles } from '../theme/useStyles';
+
+const FADE_IN = FadeIn.duration(DURATIONS_MS.fast);
+const FADE_OUT = FadeOut.duration(DURATIONS_MS.fast);
+
+const SetLayersContext = createContext(null);
+
+/**
+ * Renders `children` above the app and above earlier overlays, on a backdrop. A backdrop press,
+ * Android back and the VoiceOver escape gesture call `onDismiss`. React Native's Modal is not used,
+ * because iOS cannot present two sibling modals or draw a toast above one.
+ */
+export function Overlay({ onDismiss, exiting = FADE_OUT, children }) {
+  const id = useId();
+  const setLayers = useContext(SetLayersContext);
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  useBackHandler(onDismiss);
+
+  useLayoutEffect(() => {
+    const layer = { onDismiss, exiting, navigation, route, children };
+    setLayers((layers) => new Map(layers).set(id, layer));
+  }, [setLayers, id, onDismiss, exiting, navigation, route, children]);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => setLayers((layers) => new Map([...layers].filter(([layerId]) => layerId !== id)));
+  }, [setLayers, id]);
+
+  return null;
+}
+
+/** Draws every mounted Overlay above `children`. Screen readers reach only the top layer. */
+export function OverlayHost({ children }) {
+  const styles = useStyles(createStyles);
+  const [layers, setLayers] = useState(() => new Map());
+
+  return (
+    <SetLayersContext value={setLayers}>
+      <View collapsable={false} style={styles.host}>
+        <View collapsable={false} aria-hidden={layers.size > 0} style={styles.host}>
+          {children}
+        </View>
+        {[...layers].map(([id, layer], index) => (
+          <OverlayLayer key={id} isTopLayer={index === layers.size - 1} {...layer} />
+        ))}
+      </View>
+    </SetLayersContext>
+  );
+}
+
+function OverlayLayer({ isTopLayer, onDismiss, exiting, navigation, route, children }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <>
+      <Animated.View
+        entering={FADE_IN}
+        exiting={FADE_OUT}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
+      <Animated.View
+        exiting={exiting}
+        aria-hidden={!isTopLayer}
+        onAccessibilityEscape={onDismiss}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
+        <NavigationContext value={navigation}>
+          <NavigationRouteContext value={route}>{children}</NavigationRouteContext>
+        </NavigationContext>
+      </Animated.View>
+    </>
+  );
+}
+
+function createStyles({ colors }) {
+  return {
+    host: { flex: 1, overflow: 'hidden' },
+    backdrop: { backgroundColor: colors.backdrop },
+  };
+}

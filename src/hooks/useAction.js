@@ -1,0 +1,33 @@
+import { useRef, useState } from 'react';
+
+import { useStableCallback } from './useStableCallback';
+import { useToast } from './useToast';
+import { describeError } from '../domain/errors';
+
+/**
+ * Returns `[runAction, isRunning]`. `runAction` ignores calls while `action` is running, and resolves
+ * to its result. If `action` throws, it shows the error in a toast and resolves to undefined.
+ */
+export function useAction(action) {
+  const showToast = useToast();
+  const [isRunning, setIsRunning] = useState(false);
+  // The second press of a double tap can arrive before the state has been rendered.
+  const isRunningRef = useRef(false);
+
+  const runAction = useStableCallback(async (...args) => {
+    if (isRunningRef.current) return undefined;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    try {
+      return await action(...args);
+    } catch (error) {
+      showToast({ message: describeError(error), variant: 'error' });
+      return undefined;
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  });
+
+  return [runAction, isRunning];
+}
