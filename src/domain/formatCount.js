@@ -1,0 +1,6 @@
+const numberFormat = new Intl.NumberFormat('en-US');
+
+/** Returns "1 save" or "1,200 saves". `noun` must have a regular plural. */
+export function formatCount(count, noun) {
+  return `${numberFormat.format(count)} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ITEM_KINDS } from '../../../functions/shared/kinds';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Thumbnail } from '../../components/Thumbnail';
+import { formatCount } from '../../domain/formatCount';
+import { memoizeByIdentity } from '../../store/selectors';
+import { SPACING } from '../../theme/metrics';
+
+const countKinds = memoizeByIdentity((items) =>
+  ITEM_KINDS.map((kind) => ({ kind, count: items.filter((item) => item.kind === kind).length }))
+    .filter(({ count }) => count > 0)
+    .sort((first, second) => second.count - first.count),
+);
+
+/** A tile for each kind among `items`, the most numerous first. */
+export function KindCounts({ items }) {
+  return (
+    <View style={styles.grid}>
+      {countKinds(items).map(({ kind, count }) => {
+        const label = formatCount(count, kind);
+        const [number, noun] = label.split(' ');
+        return (
+          <Card key={kind} accessible label={label} isPadded={false} style={styles.tile}>
+            <Thumbnail kind={kind} size={44} iconSize={20} />
+            <View>
+              <AppText variant="section">{number}</AppText>
+              <AppText variant="label">{noun}</AppText>
+            </View>
+          </Card>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: {
+    alignItems: 'center',
+    flexBasis: 164,
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexWrap: 'wrap',
+    gap: 10,
+    padding: 10,
+  },
+});

@@ -1,0 +1,3 @@
+import { TransferScreen } from './TransferScreen';
+
+export const TRANSFER_ROUTES = [{ name: 'Transfer', component: TransferScreen }];
