@@ -1,5 +1,5 @@
 import { useContext, useState } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { InputFocusContext } from './InputFocusContext';
 import { useTheme } from '../theme/ThemeProvider';
@@ -43,7 +43,9 @@ export function AppTextInput({
       onFocus={handleFocus}
       multiline={multiline}
       cursorColor={colors.accent}
-      selectionColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      // Android draws the highlight opaque; iOS makes it translucent and also tints the caret.
+      selectionColor={Platform.OS === 'android' ? colors.textSelection : colors.accent}
       placeholderTextColor={colors.textMuted}
       keyboardAppearance={themeName}
       maxFontSizeMultiplier={getMaxFontScale(variant)}

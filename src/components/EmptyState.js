@@ -33,7 +33,7 @@ export function EmptyState({
       <Stamp text={stampText} size={stampSize}>
         {icon && <Icon name={icon} size={stampSize * 0.3} tone="accent" />}
       </Stamp>
-      <View style={styles.texts}>
+      <View style={[styles.texts, isCompact && styles.compactTexts]}>
         <Headline variant={titleVariant} accent={accent} isCentered>
           {title}
         </Headline>
@@ -51,7 +51,8 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center' },
-  regular: { flexGrow: 1, gap: 26, paddingBottom: 64, paddingTop: SPACING.xl },
+  regular: { flexGrow: 1, gap: 26, paddingBottom: 104, paddingTop: SPACING.xl },
   compact: { gap: SPACING.md, paddingVertical: SPACING.xl },
   texts: { gap: SPACING.sm, maxWidth: 320, width: '100%' },
+  compactTexts: { gap: SPACING.xxs },
 });

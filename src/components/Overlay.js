@@ -1,5 +1,5 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { createContext, useContext, useId, useLayoutEffect, useState } from 'react';
+import { createContext, useContext, useId, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
@@ -7,6 +7,7 @@ import { useBackHandler } from '../hooks/useBackHandler';
 import { DURATIONS_MS } from '../theme/metrics';
 import { useStyles } from '../theme/useStyles';
 
+const DOUBLE_TAP_INTERVAL_MS = 350;
 const FADE_IN = FadeIn.duration(DURATIONS_MS.fast);
 const FADE_OUT = FadeOut.duration(DURATIONS_MS.fast);
 
@@ -58,6 +59,16 @@ export function OverlayHost({ children }) {
 
 function OverlayLayer({ isTopLayer, onDismiss, exiting, navigation, route, children }) {
   const styles = useStyles(createStyles);
+  const openedAtMsRef = useRef(0);
+
+  useLayoutEffect(() => {
+    openedAtMsRef.current = performance.now();
+  }, []);
+
+  function handleBackdropPress() {
+    // The second press of a double tap on the opening control lands on the backdrop.
+    if (performance.now() - openedAtMsRef.current > DOUBLE_TAP_INTERVAL_MS) onDismiss();
+  }
 
   return (
     <>
@@ -76,7 +87,7 @@ function OverlayLayer({ isTopLayer, onDismiss, exiting, navigation, route, child
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={onDismiss}
+          onPress={handleBackdropPress}
           style={StyleSheet.absoluteFill}
         />
         <NavigationContext value={navigation}>

@@ -66,7 +66,11 @@ export function SheetPanel({ title, accent, footer, hasList = false, onRequestCl
           {hasList ? (
             <View style={styles.listContainer}>{children}</View>
           ) : (
-            <SheetScrollView focusedInput={focusedInput} onContentLayout={handleContentLayout}>
+            <SheetScrollView
+              focusedInput={focusedInput}
+              contentHeight={contentHeight}
+              onContentLayout={handleContentLayout}
+            >
               {children}
             </SheetScrollView>
           )}

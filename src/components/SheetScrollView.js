@@ -7,14 +7,14 @@ import { useLayoutHeight } from '../hooks/useLayoutHeight';
 import { DURATIONS_MS, SPACING } from '../theme/metrics';
 
 /** The scrolling body of a sheet. It keeps `focusedInput` in view while the keyboard is open. */
-export function SheetScrollView({ focusedInput, onContentLayout, children }) {
+export function SheetScrollView({ focusedInput, contentHeight, onContentLayout, children }) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const [viewportHeight, handleViewportLayout] = useLayoutHeight();
   const isKeyboardOpen = useKeyboardHeight() > 0;
 
   useEffect(() => {
-    if (!isKeyboardOpen || !focusedInput) return undefined;
+    if (!isKeyboardOpen || !focusedInput || contentHeight <= viewportHeight) return undefined;
 
     function scrollToInput() {
       if (!contentRef.current?.contains(focusedInput)) return;
@@ -28,7 +28,7 @@ export function SheetScrollView({ focusedInput, onContentLayout, children }) {
     // The library locks scrolling until the sheet has finished moving.
     const timer = setTimeout(scrollToInput, DURATIONS_MS.fast);
     return () => clearTimeout(timer);
-  }, [focusedInput, isKeyboardOpen, viewportHeight]);
+  }, [contentHeight, focusedInput, isKeyboardOpen, viewportHeight]);
 
   return (
     <BottomSheetScrollView

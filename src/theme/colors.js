@@ -4,6 +4,7 @@ const COMMON_COLORS = {
   accent: '#E8743A',
   textOnAccent: '#14161D',
   textOnImage: '#F4EFE6',
+  textSelection: 'rgba(232, 116, 58, 0.35)',
   imageOverlay: 'rgba(20, 22, 29, 0.6)',
   borderOnImage: 'rgba(244, 239, 230, 0.14)',
   backdrop: 'rgba(8, 9, 12, 0.64)',
