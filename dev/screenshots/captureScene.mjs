@@ -1,0 +1,110 @@
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import { PREVIEW_URL } from './previewServer.mjs';
+import { createSceneHelpers } from './sceneHelpers.mjs';
+import { waitForStablePage } from './stablePage.mjs';
+import { ROOT_DIRECTORY } from '../backend/settings.js';
+import { openLoopbackPage } from '../chromium.js';
+import { CONDITIONS_STORAGE_KEY } from '../preview/conditions.mjs';
+import { PEOPLE } from '../seed/data/people.mjs';
+import { copyAccount, createNewcomer } from '../seed/seed.mjs';
+
+const THEMES = ['dark', 'light'];
+const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+const NARROW_VIEWPORT = { width: 320, height: 693 };
+const ACTION_TIMEOUT_MS = 30_000;
+const PAGE_ERROR_MAX_LENGTH = 600;
+const EMPTY_METADATA = {
+  kind: null,
+  title: null,
+  imageUrl: null,
+  lat: null,
+  lng: null,
+  address: null,
+};
+
+function getOutputPath(name) {
+  return path.join(ROOT_DIRECTORY, 'screenshots', `${name}.png`);
+}
+
+function openScenePage(browser, { conditions = {} }) {
+  const localStorage = [{ name: CONDITIONS_STORAGE_KEY, value: JSON.stringify(conditions) }];
+  return openLoopbackPage(browser, {
+    viewport: DEFAULT_VIEWPORT,
+    deviceScaleFactor: 2,
+    colorScheme: THEMES[0],
+    reducedMotion: 'reduce',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    storageState: { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] },
+  });
+}
+
+function collectPageErrors(page) {
+  const messages = new Set();
+  page.on('pageerror', (error) =>
+    messages.add(String(error.stack).slice(0, PAGE_ERROR_MAX_LENGTH)),
+  );
+  page.on('console', (message) => {
+    // Airplane mode and refused calls fail requests on purpose.
+    if (message.type() !== 'error' || message.text().startsWith('Failed to load resource')) return;
+    messages.add(message.text().slice(0, PAGE_ERROR_MAX_LENGTH));
+  });
+  return messages;
+}
+
+async function resolvePerson({ login, hasFreshAccount }) {
+  if (!login) return null;
+  if (login === 'newcomer') return createNewcomer();
+  if (!PEOPLE[login]) throw new Error(`login "${login}" is not one of ${Object.keys(PEOPLE)}.`);
+  return hasFreshAccount ? copyAccount(login) : PEOPLE[login];
+}
+
+async function prepareScene(page, scene) {
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  await page.exposeFunction('inspectLinkStandIn', async (url) => ({
+    url,
+    ...EMPTY_METADATA,
+    ...(await scene.inspectLink?.(url)),
+  }));
+
+  const person = await resolvePerson(scene);
+  const query = new URLSearchParams(person ? { userId: person.userId, email: person.email } : {});
+  const helpers = createSceneHelpers(page);
+  await page.goto(`${PREVIEW_URL}/?${query}`);
+  await helpers.waitForSync();
+  await scene.prepare?.({ page, person, ...helpers });
+}
+
+async function captureVariants(page, { name, isNarrowToo }) {
+  const variants = [{ fileName: name, viewport: page.viewportSize() }];
+  if (isNarrowToo) variants.push({ fileName: `${name}-320`, viewport: NARROW_VIEWPORT });
+
+  for (const { fileName, viewport } of variants) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of THEMES) {
+      await page.emulateMedia({ colorScheme });
+      await waitForStablePage(page);
+      const outputPath = getOutputPath(`${fileName}-${colorScheme}`);
+      await page.screenshot({ path: outputPath, animations: 'disabled' });
+    }
+  }
+}
+
+/** Captures `scene` in a browser context of its own. A failure is returned as `error`. */
+export async function captureScene(browser, scene) {
+  const failurePath = getOutputPath(`${scene.name}-FAILED`);
+  await rm(failurePath, { force: true });
+  const page = await openScenePage(browser, scene);
+  const pageErrors = collectPageErrors(page);
+  try {
+    await prepareScene(page, scene);
+    await captureVariants(page, scene);
+    return { error: null, pageErrors };
+  } catch (error) {
+    await page.screenshot({ path: failurePath }).catch(({ message }) => pageErrors.add(message));
+    return { error, pageErrors };
+  } finally {
+    await page.close();
+  }
+}

@@ -1,0 +1,58 @@
+// `npm run screenshots [-- PATTERN...]`. A pattern is a regular expression for scene names.
+import { once } from 'node:events';
+import { connect } from 'node:net';
+
+import { captureScene } from './captureScene.mjs';
+import { loadScenes } from './loadScenes.mjs';
+import { exportPreview, servePreview } from './previewServer.mjs';
+import { runWithLocalBackend } from '../backend/localBackend.mjs';
+import { checkPortsAreFree, runScript, SetupError } from '../backend/prerequisites.mjs';
+import { LOOPBACK_HOST, PORTS } from '../backend/settings.js';
+import { findChromium, launchChromium, MISSING_CHROMIUM_MESSAGE } from '../chromium.js';
+import { seedAccounts } from '../seed/seed.mjs';
+
+async function isBackendRunning() {
+  const socket = connect(PORTS.hub, LOOPBACK_HOST);
+  try {
+    await once(socket, 'connect');
+    return true;
+  } catch (error) {
+    if (error.code === 'ECONNREFUSED') return false;
+    throw error;
+  } finally {
+    socket.destroy();
+  }
+}
+
+function printResult(scene, { error, pageErrors }) {
+  console.log(`${error ? 'FAIL' : 'ok  '} ${scene.name}`);
+  for (const message of error ? [error.message, ...pageErrors] : pageErrors) {
+    console.log(message.replace(/^/gm, '     '));
+  }
+}
+
+async function captureScenes(scenes) {
+  await seedAccounts({ host: LOOPBACK_HOST });
+  const browser = await launchChromium();
+  const previewServer = await servePreview();
+  try {
+    for (const scene of scenes) {
+      const result = await captureScene(browser, scene);
+      printResult(scene, result);
+      if (result.error) process.exitCode = 1;
+    }
+  } finally {
+    await browser.close();
+    previewServer.close();
+  }
+}
+
+await runScript(async () => {
+  if (!findChromium()) throw new SetupError(MISSING_CHROMIUM_MESSAGE);
+  await checkPortsAreFree(['preview'], LOOPBACK_HOST);
+  const scenes = await loadScenes(new RegExp(process.argv.slice(2).join('|')));
+  await exportPreview();
+
+  if (await isBackendRunning()) await captureScenes(scenes);
+  else await runWithLocalBackend(() => captureScenes(scenes));
+});
