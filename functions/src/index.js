@@ -5,6 +5,7 @@ initializeApp();
 export { deleteAccount } from './account/deleteAccount.js';
 export { requestLoginCode } from './auth/requestLoginCode.js';
 export { verifyLoginCode } from './auth/verifyLoginCode.js';
+export { inspectLink } from './links/inspectLink.js';
 export { deleteMedia } from './media/deleteMedia.js';
 export { getMedia } from './media/getMedia.js';
 export { uploadMedia } from './media/uploadMedia.js';
