@@ -74,6 +74,7 @@ service cloud.firestore {
           && joinedIds.split(',') == values);
     }
 
+    // size() counts UTF-16 code units, as JavaScript's length does.
     function isText(value, maxLength) {
       return value is string && value != '' && value.size() <= maxLength;
     }
