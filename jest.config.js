@@ -1,5 +1,6 @@
 /** Packages published only as ES modules, which Jest has to transform. */
 const ESM_PACKAGES = [
+  '@exodus/bytes',
   'dom-serializer',
   'domelementtype',
   'domhandler',
@@ -8,6 +9,7 @@ const ESM_PACKAGES = [
   'htmlparser2',
   'kdbush',
   'p-limit',
+  'p-timeout',
   'request-filtering-agent',
   'supercluster',
   'yocto-queue',
@@ -34,8 +36,37 @@ const nodeProject = {
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
 };
 
+/** Prefixes of the React Native packages, which are published untranspiled. */
+const NATIVE_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  'standard-navigation',
+];
+
+function createPlatformProject(platform, testDirectories) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/test/support/ScreenEnvironment.js',
+    testMatch: testDirectories.map((directory) => `<rootDir>/test/${directory}/**/*.test.js`),
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['<rootDir>/test/support/setupEnvironment.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.js'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${[...ESM_PACKAGES, ...NATIVE_PACKAGES].join('|')})`,
+    ],
+  };
+}
+
 module.exports = {
-  projects: [nodeProject],
+  projects: [
+    nodeProject,
+    createPlatformProject('ios', ['acceptance', 'device', 'screens']),
+    createPlatformProject('android', ['acceptance', 'device']),
+  ],
   maxWorkers: 2,
-  testTimeout: 120_000,
+  testTimeout: 90_000,
 };

@@ -14,6 +14,8 @@ const LOG_PATH = path.join(RUN_DIRECTORY, 'emulators.log');
 const EMULATOR_ENVIRONMENT = {
   FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+  // The emulator starts one process per concurrent event, up to 50 by default.
+  FUNCTIONS_EMULATOR_PARALLEL: '4',
   JAVA_TOOL_OPTIONS: '-Xmx2g',
   // Without this the Admin SDK probes for a cloud metadata server.
   METADATA_SERVER_DETECTION: 'none',

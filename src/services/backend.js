@@ -1,5 +1,3 @@
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
-
 import { createAuthService } from './authService';
 import { createFirebaseClient } from './firebaseClient';
 import { createFunctionCaller } from './functionCaller';
@@ -10,7 +8,7 @@ import { createRowWriter } from './rowWriter';
 /** Everything the app asks of the server. A failed request rejects with a BackendError. */
 export function createBackend({ config, device, appName }) {
   const { functionsUrl } = config;
-  const { auth, firestore, closeClient } = createFirebaseClient({
+  const { auth, firestore, setNetworkEnabled, closeClient } = createFirebaseClient({
     config,
     authPersistence: device.authPersistence,
     appName,
@@ -29,10 +27,7 @@ export function createBackend({ config, device, appName }) {
     inspectLink: (url) => callFunction('inspectLink', { url }),
     submitReport: (report) => callFunction('submitReport', report),
     deleteAccount: () => callFunction('deleteAccount', {}),
-
-    // Firestore cannot see the phone's connectivity, and would back off for up to a minute after it returns.
-    setNetworkEnabled: (isEnabled) =>
-      isEnabled ? enableNetwork(firestore) : disableNetwork(firestore),
+    setNetworkEnabled,
     close: closeClient,
   };
 }

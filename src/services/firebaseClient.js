@@ -1,6 +1,12 @@
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore, terminate } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator,
+  disableNetwork,
+  enableNetwork,
+  getFirestore,
+  terminate,
+} from 'firebase/firestore';
 
 /** `appName` tells several clients in one process apart. */
 export function createFirebaseClient({ config, authPersistence, appName }) {
@@ -14,10 +20,20 @@ export function createFirebaseClient({ config, authPersistence, appName }) {
     connectFirestoreEmulator(firestore, host, firestorePort);
   }
 
+  let isNetworkEnabled = true;
+
+  /** Firestore cannot see the phone's connectivity, and would back off long after it returns. */
+  async function setNetworkEnabled(isEnabled) {
+    // Enabling an enabled network opens a second stream, which crashes the SDK.
+    if (isEnabled === isNetworkEnabled) return;
+    isNetworkEnabled = isEnabled;
+    await (isEnabled ? enableNetwork(firestore) : disableNetwork(firestore));
+  }
+
   async function closeClient() {
     await terminate(firestore);
     await deleteApp(app);
   }
 
-  return { auth, firestore, closeClient };
+  return { auth, firestore, setNetworkEnabled, closeClient };
 }

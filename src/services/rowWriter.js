@@ -12,8 +12,9 @@ function writeRow(transaction, snapshot, row) {
 }
 
 function createIfMissing(transaction, snapshot, fields) {
-  if (!snapshot.exists())
+  if (!snapshot.exists()) {
     transaction.set(snapshot.ref, { ...fields, serverCreatedAt: serverTimestamp() });
+  }
 }
 
 /**
@@ -82,8 +83,9 @@ export function createRowWriter(firestore) {
       const paths = [`handles/${handle}`, `users/${userId}`];
       return readThenWrite(paths, (transaction, [handleSnapshot, userSnapshot]) => {
         const profile = toRow(userSnapshot);
-        if (handleSnapshot.exists())
+        if (handleSnapshot.exists()) {
           return handleSnapshot.get('userId') === userId ? profile : null;
+        }
 
         const now = Date.now();
         const nextProfile = profile
