@@ -7,9 +7,6 @@ import { StorageError } from '../errors';
 import { scaleProgress } from '../steps';
 
 const BYTES_PER_STEP = 64 * 1024;
-const TEXT_COMPRESSION_LEVEL = 1;
-/** JPEG does not compress further. Java's reader refuses a streamed entry that is merely stored. */
-const PHOTO_COMPRESSION_LEVEL = 0;
 
 const TEXT_FILES = [
   { path: LIBRARY_FILE_NAME, generateText: generateLibraryJson },
@@ -24,19 +21,22 @@ const TEXT_FILES = [
 export function createArchiveWriter(appendBytes) {
   const zip = new Zip((error, bytes) => {
     // fflate also reports here what `appendBytes` throws, such as a full disk.
-    if (error)
+    if (error) {
       throw new StorageError(`Cannot write the archive: ${error.message}`, { cause: error });
+    }
     appendBytes(bytes);
   });
 
-  function openEntry(path, level) {
-    const entry = new ZipDeflate(path, { level });
+  function openEntry(path) {
+    // Compression would double the export time and block the screen while an import expands it.
+    // ZipPassThrough is no alternative: Java's stream reader refuses a stored entry of unknown size.
+    const entry = new ZipDeflate(path, { level: 0 });
     zip.add(entry);
     return entry;
   }
 
   function* addPhoto(path, bytes) {
-    const entry = openEntry(path, PHOTO_COMPRESSION_LEVEL);
+    const entry = openEntry(path);
     for (let offset = 0; offset < bytes.length; offset += BYTES_PER_STEP) {
       entry.push(bytes.subarray(offset, offset + BYTES_PER_STEP));
       yield;
@@ -46,7 +46,7 @@ export function createArchiveWriter(appendBytes) {
 
   /** `textParts` has about one part for each of `itemCount` items, which gives the progress. */
   function* addText(path, textParts, itemCount) {
-    const entry = openEntry(path, TEXT_COMPRESSION_LEVEL);
+    const entry = openEntry(path);
     let pendingText = '';
     let partCount = 0;
     for (const part of textParts) {

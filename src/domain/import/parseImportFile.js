@@ -22,7 +22,7 @@ function* readSources(file) {
 function explainUnknownFormat(bytes) {
   if (bytes.length === 0) return 'The file is empty.';
   if (isArchive(bytes)) return 'There are no saves inside. If it’s a spreadsheet, save it as CSV.';
-  return 'A spreadsheet needs a Title and a URL column, and has to be saved as CSV UTF-8.';
+  return 'An edited export has to keep its columns. Your own CSV needs a Title and a URL column.';
 }
 
 /** `parseImportFile` as a generator, for `runStepsAsync`. */

@@ -30,8 +30,9 @@ function createPartFinder(savedCollections, isFindlingExport) {
   function findPart(list, partIndex) {
     const title = getPartTitle(list.title, partIndex);
     if (!isFindlingExport) return collectionsByTitle.get(title);
-    if (partIndex === 0 && collectionsById.has(list.listId))
+    if (partIndex === 0 && collectionsById.has(list.listId)) {
       return collectionsById.get(list.listId);
+    }
     return collectionsByKey.get(getRestoredKey({ ...list, title }));
   }
 

@@ -1,0 +1,169 @@
+import { strToU8, zipSync } from 'fflate';
+
+const OFFLINE = { isAirplaneMode: true };
+const TAGS = ['Sailing', 'Long reads', 'Recipes to try when there is a whole free Sunday'];
+
+function buildCsv(header, rowCount, buildRow) {
+  return [header, ...Array.from({ length: rowCount }, (_, index) => buildRow(index))].join('\n');
+}
+
+function buildPocketCsv(rowCount) {
+  return buildCsv(
+    'title,url,time_added,tags',
+    rowCount,
+    (index) =>
+      `Article ${index},https://example.com/${index},1700000000,${TAGS[index % TAGS.length]}`,
+  );
+}
+
+function createUpload(name, content) {
+  return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
+}
+
+const MIXED_ARCHIVE = createUpload(
+  'my-exports.zip',
+  zipSync({
+    'watched.csv': strToU8(
+      buildCsv(
+        'Date,Name,Year,Letterboxd URI',
+        1204,
+        (index) => `2024-01-15,Film ${index},2019,https://boxd.it/${index}`,
+      ),
+    ),
+    'Porto weekend.csv': strToU8(
+      buildCsv(
+        'Title,Note,URL',
+        57,
+        (index) =>
+          `${index % 3 ? 'Café' : 'Jardim'} ${index},,https://maps.google.com/?cid=${index}`,
+      ),
+    ),
+    'pocket.csv': strToU8(
+      `${buildPocketCsv(318)}\nRead later,javascript:void(0),,\nHow to fold a map,https://example.com/7,,\nTide tables,,,`,
+    ),
+  }),
+);
+
+function defineScene(name, prepare, options) {
+  return {
+    name: `transfer-${name}`,
+    login: 'ana',
+    ...options,
+    async prepare(helpers) {
+      await helpers.tapControl('Profile');
+      await helpers.tapControl('Import and export');
+      await prepare?.(helpers);
+    },
+  };
+}
+
+/** Imports stay offline, so they never reach the seeded account. */
+async function openPreview({ chooseFiles, setConditions, waitForText }) {
+  await setConditions(OFFLINE);
+  await chooseFiles('Choose a file', MIXED_ARCHIVE);
+  await waitForText('Already saved');
+}
+
+async function importArchive(helpers) {
+  await openPreview(helpers);
+  await helpers.tapControl(/^Import \d/);
+  await helpers.waitForText('Undo this import');
+}
+
+async function exportArchive({ tapControl, waitForText }) {
+  await tapControl('Export');
+  await tapControl('Export everything');
+  await waitForText('packed.');
+}
+
+async function chooseUnreadableFile({ chooseFiles, waitForText }, name, text) {
+  await chooseFiles('Choose a file', createUpload(name, text));
+  await waitForText(name);
+}
+
+export const scenes = [
+  defineScene('start', null, { isNarrowToo: true }),
+  defineScene('preview', openPreview, { isNarrowToo: true }),
+  defineScene('preview-skipped', async (helpers) => {
+    await openPreview(helpers);
+    await helpers.scrollDown(2000);
+  }),
+  defineScene('preview-collections', async (helpers) => {
+    await openPreview(helpers);
+    await helpers.tapControl('See all collections');
+  }),
+  defineScene('progress', async (helpers) => {
+    await openPreview(helpers);
+    // A disk that stalls in the second batch holds the import partway.
+    await helpers.page.evaluate(() => {
+      const { storage } = window.runtime.device;
+      const { setItem } = storage;
+      storage.setItem = (key, value) =>
+        value.includes('Film 1100') ? new Promise(() => {}) : setItem(key, value);
+    });
+    await helpers.tapControl(/^Import \d/);
+    await helpers.waitForText('63%');
+  }),
+  defineScene('summary', importArchive, { isNarrowToo: true }),
+  defineScene('undo', async (helpers) => {
+    await importArchive(helpers);
+    await helpers.tapControl('Undo this import');
+  }),
+  defineScene('history', async (helpers) => {
+    await importArchive(helpers);
+    await helpers.tapControl('Close');
+  }),
+  defineScene('nothing-new', async (helpers) => {
+    await importArchive(helpers);
+    await helpers.tapControl('Close');
+    await helpers.chooseFiles('Choose a file', MIXED_ARCHIVE);
+    await helpers.waitForText('You already have');
+  }),
+  defineScene('unknown-file', (helpers) =>
+    chooseUnreadableFile(helpers, 'contacts.csv', 'name,email'),
+  ),
+  defineScene('ambiguous-date', (helpers) =>
+    chooseUnreadableFile(
+      helpers,
+      'WATCHLIST.csv',
+      'Const,Title,Created\ntt1,The Long Tide,01/02/2024',
+    ),
+  ),
+  defineScene('disk-full', async (helpers) => {
+    await openPreview(helpers);
+    await helpers.setConditions({ isDiskFull: true });
+    await helpers.tapControl(/^Import \d/);
+    await helpers.waitForText('The import stopped');
+  }),
+  defineScene('export', ({ tapControl }) => tapControl('Export'), { isNarrowToo: true }),
+  defineScene('export-empty', ({ tapControl }) => tapControl('Export'), { login: 'newcomer' }),
+  defineScene('export-done', exportArchive),
+  defineScene('export-offline', async (helpers) => {
+    await helpers.setConditions(OFFLINE);
+    await exportArchive(helpers);
+  }),
+  defineScene('restore', async ({ chooseFiles, waitForText }) => {
+    const item = {
+      id: 'item-1',
+      kind: 'book',
+      title: 'The Island Year',
+      isPrivate: false,
+      isTitleCustom: true,
+      isKindCustom: true,
+      isInspected: true,
+      createdAt: '2024-01-15T10:00:00Z',
+    };
+    const library = {
+      format: 'findling-library',
+      version: 1,
+      items: [item],
+      collections: [],
+      notes: [{ body: 'Go early.' }],
+    };
+    await chooseFiles(
+      'Choose a file',
+      createUpload('findling-library.json', JSON.stringify(library)),
+    );
+    await waitForText('Share what was shared');
+  }),
+];
