@@ -7,7 +7,7 @@ import { parseGeoUri } from './detection/maps/geoUri.js';
 import { parsePositionText } from './detection/maps/placeText.js';
 import { unwrapRedirectorUrl } from './detection/redirectors.js';
 import { findPathTitle } from './detection/slugs.js';
-import { cleanText } from './detection/titleNoise.js';
+import { cleanText, fitText } from './detection/titleNoise.js';
 import { parseWebUrl } from './detection/urls.js';
 import { isPlaceKind } from './kinds.js';
 import {
@@ -16,7 +16,7 @@ import {
   TITLE_MAX_LENGTH,
   URL_MAX_LENGTH,
 } from './limits.js';
-import { shortenText, truncateText } from './text.js';
+import { truncateText } from './text.js';
 
 const KIND_NOUNS = {
   film: 'Film',
@@ -32,11 +32,11 @@ const PIN_TITLE_DECIMALS = 4;
 function createResult({ kind, title, url = null, position = null, address = null }) {
   return {
     kind,
-    title: shortenText(cleanText(title), TITLE_MAX_LENGTH) || FALLBACK_TITLE,
+    title: fitText(title, TITLE_MAX_LENGTH) ?? FALLBACK_TITLE,
     url,
     lat: position?.lat ?? null,
     lng: position?.lng ?? null,
-    address: (address && shortenText(cleanText(address), ADDRESS_MAX_LENGTH)) || null,
+    address: fitText(address, ADDRESS_MAX_LENGTH),
   };
 }
 
@@ -95,8 +95,9 @@ function parsePlainText(text) {
     .map(cleanText)
     .filter(Boolean);
   const positionLine = lines.find(parsePositionText);
-  if (!positionLine)
+  if (!positionLine) {
     return createResult({ kind: isTypedIsbn(text) ? 'book' : 'link', title: text });
+  }
 
   const position = parsePositionText(positionLine);
   const [name, ...addressLines] = lines.filter((line) => line !== positionLine);

@@ -1,9 +1,5 @@
-import { ADDRESS_MAX_LENGTH, TITLE_MAX_LENGTH } from '../limits.js';
-import { truncateText } from '../text.js';
-import { cleanText, isOwnSiteName, removeTitleNoise } from './titleNoise.js';
+import { cleanTitleLine, isOwnSiteName, removeTitleNoise } from './titleNoise.js';
 
-// Bounds the work of the title patterns, and leaves room for the noise that they remove.
-const LINE_MAX_LENGTH = TITLE_MAX_LENGTH + ADDRESS_MAX_LENGTH;
 // Letters and digits of any script: everything but punctuation, symbols and emoji.
 const WORD_CHARACTER_PATTERN = /[a-z\d\u00c0-\u1fff\u3040-\ud7ff]/i;
 const OTHER_LINK_PATTERN = /\b(?:https?:\/\/|(?:Location: )?geo:|ge0:\/\/|om:\/\/)\S*/gi;
@@ -11,16 +7,17 @@ const LEADING_PUNCTUATION_PATTERN = /^[\s)\]>”»」】.,;:!?，。|–—-]+/;
 const TRAILING_PUNCTUATION_PATTERN = /(?:[\s([<“«「【,;:：|–—-]|\s["']){1,8}$/;
 const SENTENCE_LEAD_IN_PATTERN = /[:：?!(] ?$/;
 const PHONE_OR_RATING_PATTERN = /^[+(]?[\d ().-]{7,}$|[★☆⭐]/;
-const NAME_ADDRESS_SEPARATOR = ' · ';
+const EMPTY_CAPTION = { title: null, address: null, isRemark: false };
 
-export const EMPTY_CAPTION = { title: null, address: null, isRemark: false };
+/** Google Maps writes "Name · Address" in its share texts and page titles. */
+export const NAME_ADDRESS_SEPARATOR = ' · ';
 
 /** Returns the lines of `text` that have words, without other links. */
 function splitLines(text) {
   return text
     .replace(OTHER_LINK_PATTERN, '')
     .split(/[\r\n]+/)
-    .map((line) => truncateText(cleanText(line), LINE_MAX_LENGTH))
+    .map(cleanTitleLine)
     .filter((line) => WORD_CHARACTER_PATTERN.test(line));
 }
 

@@ -10,6 +10,7 @@ export const UNCLASSIFIED = {
   name: null,
   position: null,
   address: null,
+  isMapLink: false,
 };
 
 function applyRule(rule, target) {
@@ -19,15 +20,16 @@ function applyRule(rule, target) {
 
   const place = readPlace(rule.readers, target);
   const isPlace = place.position || place.name || place.address || rule.idPattern?.test(target);
-  return isPlace ? place : null;
+  return isPlace ? { ...place, isMapLink: true } : null;
 }
 
 /**
  * Returns what the site rules say about the parts from `parseWebUrl`:
- * `{ kind, siteName, name, position, address }`, each null if unknown.
+ * `{ kind, siteName, name, position, address }`, each null if unknown, and `isMapLink`.
  */
 export function classifyUrl({ host, path, query, fragment }) {
-  const target = path + (query && `?${query}`) + (fragment && `#${fragment}`);
+  // Escaping keeps a pattern for the path from matching inside a parameter.
+  const target = path + (query && `?${query.replace(/\//g, '%2F')}`) + (fragment && `#${fragment}`);
   for (const rule of findSiteRules(host)) {
     const fields = applyRule(rule, target);
     if (fields) return { ...UNCLASSIFIED, kind: rule.kind, siteName: rule.name, ...fields };

@@ -1,9 +1,18 @@
 import { LinkifyIt } from 'linkify-it';
 
-// Most imported rows are one plain URL, which needs no search.
-const PLAIN_URL_PATTERN = /^https?:\/\/[\w.-]+(?:[/?#](?:[!#-;=?-~]*[\w/=-])?)?$/;
+// linkify-it ends a URL at a dash or an apostrophe in a name, and misses one that follows Japanese
+// text, so it only finds where a domain without a scheme starts.
+const bareDomainFinder = new LinkifyIt({ fuzzyLink: true }).tlds(
+  ['app', 'apple', 'blog', 'codes', 'dev', 'google', 'link', 'news', 'xyz'],
+  true,
+);
+
+const WEB_SCHEME_PATTERN = /https?:\/\//i;
+// Spaces, quotation marks, the punctuation of Chinese and Japanese, symbols and emoji.
+const URL_END_PATTERN =
+  /[\0-\x1f\s<>“”«»…、。，！？；：（）「」『』【】《》\u200b\u2190-\u2bff\ud800-\udfff]/;
+const TRAILING_PUNCTUATION = `.,;:!?*'"’`;
 const GEO_URI_PATTERN = /\b(?:geo:(?=[-+\d?])|google\.navigation:)[^\s?]*(?:\?[^\r\n]*)?/i;
-const CJK_PUNCTUATION_PATTERN = /[、。，！？；：「」『』【】《》]/;
 
 /** App URIs that have a web address, which is stored in their place. */
 const APP_URIS = [
@@ -17,50 +26,66 @@ const APP_URIS = [
   { pattern: /\bwaze:\/\/\/?(\?\S+)/, webUrl: 'https://waze.com/ul$1' },
 ];
 
-const linkifier = new LinkifyIt({ fuzzyLink: true, fuzzyEmail: true, urlAuth: true })
-  .tlds(['app', 'apple', 'blog', 'codes', 'dev', 'google', 'link', 'news', 'xyz'], true)
-  .add('//', null);
-
 function createLink(text, url, startIndex, length) {
   return { url, textBefore: text.slice(0, startIndex), textAfter: text.slice(startIndex + length) };
 }
 
-function createWebLink(text, match) {
-  // Chinese and Japanese put no space between a URL and the rest of the sentence.
-  const [linkText] = match.raw.split(CJK_PUNCTUATION_PATTERN);
-  const url = match.schema
-    ? match.schema + linkText.slice(match.schema.length)
-    : `https://${linkText}`;
-  return createLink(text, url, match.index, linkText.length);
+/** Returns the index of the first bracket that closes one opened before `token`, or its length. */
+function findOuterBracketIndex(token) {
+  let depth = 0;
+  for (const match of token.matchAll(/[()[\]]/g)) {
+    depth += '(['.includes(match[0]) ? 1 : -1;
+    if (depth < 0) return match.index;
+  }
+  return token.length;
+}
+
+/** Returns the URL at `startIndex`, without the punctuation of the sentence around it. */
+function readUrlText(text, startIndex) {
+  const [token] = text.slice(startIndex).split(URL_END_PATTERN, 1);
+  let length = findOuterBracketIndex(token);
+  while (length > 0 && TRAILING_PUNCTUATION.includes(token[length - 1])) length -= 1;
+  return token.slice(0, length);
+}
+
+function findWebLink(text) {
+  const match = WEB_SCHEME_PATTERN.exec(text);
+  if (!match) return null;
+  const [scheme] = match;
+  const urlText = readUrlText(text, match.index);
+  const url = scheme.toLowerCase() + urlText.slice(scheme.length);
+  return createLink(text, url, match.index, urlText.length);
 }
 
 function findAppLink(text) {
-  for (const { pattern, webUrl } of APP_URIS) {
-    const match = pattern.exec(text);
-    if (match) {
-      return createLink(text, match[0].replace(pattern, webUrl), match.index, match[0].length);
-    }
-  }
-  const geoMatch = GEO_URI_PATTERN.exec(text);
-  return geoMatch && createLink(text, geoMatch[0], geoMatch.index, geoMatch[0].length);
+  const appUri = APP_URIS.find(({ pattern }) => pattern.test(text));
+  if (!appUri) return null;
+  const match = appUri.pattern.exec(text);
+  const [uri] = match;
+  return createLink(text, uri.replace(appUri.pattern, appUri.webUrl), match.index, uri.length);
+}
+
+function findGeoLink(text) {
+  const match = GEO_URI_PATTERN.exec(text);
+  return match && createLink(text, match[0], match.index, match[0].length);
 }
 
 // "Dr.No" and "Loved it.It was long" are not domains.
-function isBareDomainLink({ schema, raw }) {
+function isBareDomain({ schema, raw }) {
   return schema === '' && !/\.[A-Z][a-z]+$/.test(raw.split('/')[0]);
+}
+
+function findBareDomainLink(text) {
+  const match = text.includes('.') && bareDomainFinder.match(text)?.find(isBareDomain);
+  if (!match) return null;
+  const urlText = readUrlText(text, match.index);
+  return createLink(text, `https://${urlText}`, match.index, urlText.length);
 }
 
 /**
  * Returns the link in `text` as `{ url, textBefore, textAfter }`, or null. `url` is an http(s) URL
- * or a geo URI. An http(s) URL is preferred to an app URI, and that to a bare domain.
+ * or a geo URI.
  */
 export function findLink(text) {
-  if (PLAIN_URL_PATTERN.test(text)) return createLink(text, text, 0, text.length);
-
-  const matches = linkifier.match(text) ?? [];
-  const webMatch = matches.find(({ schema }) => schema === 'https:' || schema === 'http:');
-  if (webMatch) return createWebLink(text, webMatch);
-
-  const bareMatch = matches.find(isBareDomainLink);
-  return findAppLink(text) ?? (bareMatch ? createWebLink(text, bareMatch) : null);
+  return findWebLink(text) ?? findAppLink(text) ?? findGeoLink(text) ?? findBareDomainLink(text);
 }

@@ -1,5 +1,9 @@
-import { collapseWhitespace } from '../text.js';
+import { ADDRESS_MAX_LENGTH, TITLE_MAX_LENGTH } from '../limits.js';
+import { collapseWhitespace, shortenText, truncateText } from '../text.js';
 import { SITE_RULES } from './siteRules.js';
+
+// Bounds the work of the title patterns, and leaves room for a name followed by an address.
+const TITLE_LINE_MAX_LENGTH = TITLE_MAX_LENGTH + ADDRESS_MAX_LENGTH;
 
 /** What sites and their apps put around a name, which is the first group. */
 const TITLE_TEMPLATES = [
@@ -40,6 +44,16 @@ const siteNames = new Set(SITE_RULES.map(({ name }) => normalizeSiteName(name)))
 /** Returns `text` on one line, without control characters and direction marks. */
 export function cleanText(text) {
   return collapseWhitespace(text.replace(INVISIBLE_CHARACTER_PATTERN, ''));
+}
+
+/** Returns `text` cleaned and short enough for `removeTitleNoise`. */
+export function cleanTitleLine(text) {
+  return truncateText(cleanText(text), TITLE_LINE_MAX_LENGTH);
+}
+
+/** Returns the optional `text` as an item's field: cleaned and within `maxLength`, or null. */
+export function fitText(text, maxLength) {
+  return (text && shortenText(cleanText(text), maxLength)) || null;
 }
 
 /** Returns whether `text` is one of `ownNames`, the names and the host of a link's own site. */

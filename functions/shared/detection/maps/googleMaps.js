@@ -42,5 +42,6 @@ export const GOOGLE_MAPS_READERS = [
   readParameter('destination daddr q query', parsePlaceQuery),
   readLngFirstPosition,
   readParameter('ll viewpoint cbll center', parseLatLng),
-  readPattern(/\/(?:@|%40)([^/?#]+)/, parseLatLng),
+  // The viewport of a route is centred between its ends.
+  readPattern(/^(?!\/maps\/dir\/)[^?#]*\/(?:@|%40)([^/?#]+)/, parseLatLng),
 ];

@@ -10,7 +10,7 @@ export const FILM_SITES = [
   [
     'JustWatch',
     'justwatch.com',
-    /^\/\w\w\/(?:movie|tv-show|tv-series|filme?|serie|serie-tv|serial|pelicula|elokuva|dizi|(?:%\w\w)+)\/([^/?#]+)/i,
+    /^\/\w\w\/(?:movie|tv-show|tv-series|filme?|serie|serie-tv|serial|pelicula|elokuva|dizi|映画|영화|(?:%\w\w)+)\/([^/?#]+)/i,
   ],
   [
     'Trakt',

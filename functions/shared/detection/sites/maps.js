@@ -143,7 +143,7 @@ export const MAP_SITES = [
     name: 'Organic Maps',
     domains: 'omaps.app comaps.at ge0.me',
     readers: [
-      readGridCode(/^\/([\w-]{10})(?:$|[/?#])/, decodeGe0Code),
+      readGridCode(/^\/(?![a-z]{10})([\w-]{10})(?:$|[/?#])/, decodeGe0Code),
       readPattern(/^\/[\w-]{10}\/([^/?#]+)/, (name) => parseName(name.replace(/_/g, ' '))),
       readParameter('ll', parseLatLng),
       readParameter('n', parseName),
