@@ -2,13 +2,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Headline } from './Headline';
-import { SPACING } from '../theme/metrics';
+import { SIZES, SPACING } from '../theme/metrics';
 
 /** The top of a tab: `label` above the headline. `trailing` wraps below when it does not fit. */
-export function TabHeader({ label, title, accent, trailing, style }) {
+export function TabHeader({ label, labelTrailing, title, accent, trailing, style }) {
   return (
     <View style={[styles.header, style]}>
-      <AppText variant="label">{label}</AppText>
+      <View style={styles.labelRow}>
+        <AppText variant="label" style={styles.label}>
+          {label}
+        </AppText>
+        {labelTrailing}
+      </View>
       <View style={styles.titleRow}>
         <Headline accent={accent} style={styles.title}>
           {title}
@@ -20,13 +25,24 @@ export function TabHeader({ label, title, accent, trailing, style }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 3, paddingBottom: 13, paddingHorizontal: SPACING.screen, paddingTop: 17 },
+  header: { paddingBottom: 13, paddingHorizontal: SPACING.screen, paddingTop: 2 },
+  // The row is as high as a touch target, and overlaps the padding above the headline.
+  labelRow: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    justifyContent: 'space-between',
+    marginBottom: -SPACING.md,
+    minHeight: SIZES.touchTarget,
+  },
+  label: { maxWidth: '100%', paddingVertical: SPACING.md },
   titleRow: {
     alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: SPACING.xs,
     justifyContent: 'space-between',
+    pointerEvents: 'box-none',
   },
   title: { flexShrink: 1, paddingVertical: 3 },
   trailing: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },

@@ -1,6 +1,7 @@
 /** Returns "Synced", or what stands in the way, such as "Offline · Pending 1". */
 export function describeSyncStatus({
   isOffline,
+  isRestoring,
   isSessionExpired,
   localError,
   pendingCount,
@@ -11,5 +12,6 @@ export function describeSyncStatus({
   else if (isSessionExpired || localError) parts.push('Paused');
   if (pendingCount > 0) parts.push(`Pending ${pendingCount}`);
   if (failedCount > 0) parts.push(`Failed ${failedCount}`);
-  return parts.join(' · ') || 'Synced';
+  if (parts.length > 0) return parts.join(' · ');
+  return isRestoring ? 'Restoring' : 'Synced';
 }

@@ -1,0 +1,60 @@
+import { foldText } from '../../functions/shared/text';
+
+// Quotes separate words, so that the curly apostrophe typed on iOS finds a straight one.
+const WORD_SEPARATOR_PATTERN = /[\s,'‘’"“”]+/;
+const TITLE_TERMINATOR = '\f';
+
+// Rows are immutable, so an edit invalidates only the key of the edited row.
+const searchKeysByRow = new WeakMap();
+
+function createSearchKey({ title, comment, description, address, url }) {
+  // parseWebUrl would double the time of the first search.
+  const host = url ? url.split('/', 3)[2].replace('www.', '') : '';
+  return foldText(
+    `${title}${TITLE_TERMINATOR}${comment ?? description ?? ''} ${address ?? ''} ${host}`,
+  );
+}
+
+function getSearchKey(row) {
+  let searchKey = searchKeysByRow.get(row);
+  if (searchKey === undefined) {
+    searchKey = createSearchKey(row);
+    searchKeysByRow.set(row, searchKey);
+  }
+  return searchKey;
+}
+
+/** Returns the greatest index at which one of `words` first occurs, or -1 if any is missing. */
+function findLastWordIndex(searchKey, words) {
+  let lastWordIndex = 0;
+  for (let index = 0; index < words.length; index += 1) {
+    const wordIndex = searchKey.indexOf(words[index]);
+    if (wordIndex === -1) return -1;
+    if (wordIndex > lastWordIndex) lastWordIndex = wordIndex;
+  }
+  return lastWordIndex;
+}
+
+export function splitQuery(query) {
+  return foldText(query).split(WORD_SEPARATOR_PATTERN).filter(Boolean);
+}
+
+/**
+ * Returns the items or collections that contain every word of `query`, ignoring case and accents.
+ * Rows with all words in their title come first. A blank `query` returns `rows`.
+ */
+export function searchRows(rows, query) {
+  const words = splitQuery(query);
+  if (words.length === 0) return rows;
+
+  const titleMatches = [];
+  const otherMatches = [];
+  for (const row of rows) {
+    const searchKey = getSearchKey(row);
+    const lastWordIndex = findLastWordIndex(searchKey, words);
+    if (lastWordIndex === -1) continue;
+    if (lastWordIndex < searchKey.indexOf(TITLE_TERMINATOR)) titleMatches.push(row);
+    else otherMatches.push(row);
+  }
+  return titleMatches.concat(otherMatches);
+}
