@@ -4,10 +4,11 @@ import { findLink } from './detection/findLink.js';
 import { refinePlaceKind } from './detection/foodWords.js';
 import { isTypedIsbn } from './detection/isbn.js';
 import { parseGeoUri } from './detection/maps/geoUri.js';
-import { parsePositionText } from './detection/maps/placeText.js';
+import { parseTypedPlace } from './detection/maps/typedPlace.js';
 import { unwrapRedirectorUrl } from './detection/redirectors.js';
+import { findPhraseKind } from './detection/sharePhrases.js';
 import { findPathTitle } from './detection/slugs.js';
-import { cleanText, fitText } from './detection/titleNoise.js';
+import { fitText } from './detection/titleNoise.js';
 import { parseWebUrl } from './detection/urls.js';
 import { isPlaceKind } from './kinds.js';
 import {
@@ -53,7 +54,7 @@ function describeLink({ kind, siteName, position, address }, urlParts) {
 }
 
 function parseLink(link, { classification, url, urlParts }) {
-  const kind = classification.kind ?? 'link';
+  const kind = classification.kind ?? findPhraseKind(link.textBefore) ?? 'link';
   const isPlace = isPlaceKind(kind);
   const ownNames = [classification.siteName, urlParts?.host];
   const caption = parseCaption(link, { isPlace, ownNames });
@@ -90,23 +91,12 @@ function parseWebLink(link) {
 }
 
 function parsePlainText(text) {
-  const lines = text
-    .split(/[\r\n]+/)
-    .map(cleanText)
-    .filter(Boolean);
-  const positionLine = lines.find(parsePositionText);
-  if (!positionLine) {
-    return createResult({ kind: isTypedIsbn(text) ? 'book' : 'link', title: text });
-  }
+  const place = parseTypedPlace(text);
+  if (!place) return createResult({ kind: isTypedIsbn(text) ? 'book' : 'link', title: text });
 
-  const position = parsePositionText(positionLine);
-  const [name, ...addressLines] = lines.filter((line) => line !== positionLine);
-  return createResult({
-    kind: refinePlaceKind('place', name),
-    title: name ?? formatPinTitle(position),
-    position,
-    address: addressLines.join(', '),
-  });
+  const { name, position, address } = place;
+  const title = name || formatPinTitle(position);
+  return createResult({ kind: refinePlaceKind('place', name), title, position, address });
 }
 
 /**

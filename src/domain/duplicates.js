@@ -76,36 +76,42 @@ export function getDuplicateKey({ kind, title, url, lat, lng, address }) {
   return `place:${name}\n${location}`;
 }
 
-/** Returns a cheap test that each duplicate passes, so that few items need their key computed. */
-function createPrefilter(candidate, key) {
-  if (candidate.url) {
-    // The end of a URL differs most often, so it is compared first.
-    const tokens = key
+function createUrlPrefilter(key) {
+  const tokens =
+    key
       .slice(key.indexOf(':'))
       .toLowerCase()
-      .split(/[^a-z\d]+/)
-      .filter(Boolean)
-      .reverse();
-    return ({ url }) => {
-      if (!url) return false;
-      const lowercaseUrl = url.toLowerCase();
-      return tokens.every((token) => lowercaseUrl.includes(token));
-    };
-  }
-  if (!isPlaceKind(candidate.kind)) return ({ url, kind }) => !url && kind === candidate.kind;
-  if (candidate.lat == null)
-    return ({ url, lat, kind }) => !url && lat == null && isPlaceKind(kind);
-  return ({ url, lat }) => !url && Math.abs(lat - candidate.lat) <= POSITION_STEP_DEGREES;
+      .match(/[a-z\d]+/g) ?? [];
+  // The end of a URL differs most often, so it is compared first.
+  const lastToken = tokens.pop() ?? '';
+  return ({ url }) => {
+    const lowercaseUrl = url?.toLowerCase();
+    return (
+      lowercaseUrl?.includes(lastToken) && tokens.every((token) => lowercaseUrl.includes(token))
+    );
+  };
 }
 
-/** Returns the live item that is the same thing as `candidate`, or null. `items` is a Map or an iterable. */
+function createTitlePrefilter(candidate) {
+  const expectedCharacter = normalizeName(candidate.title).slice(-1);
+  return ({ url, title }) => {
+    if (url || !title) return false;
+    // Only a character beyond ASCII can change when it is folded.
+    const lastCharacter = title.trimEnd().slice(-1).toLowerCase();
+    return lastCharacter === expectedCharacter || lastCharacter > '~';
+  };
+}
+
+/** Returns the live item in `items`, a Map or an iterable, that duplicates `candidate`, or null. */
 export function findDuplicateItem(items, candidate) {
   const key = getDuplicateKey(candidate);
   if (key === null) return null;
-  const canBeDuplicate = createPrefilter(candidate, key);
+  // Computing every key is slow on Hermes, so a cheap test that each duplicate passes comes first.
+  const canBeDuplicate = candidate.url ? createUrlPrefilter(key) : createTitlePrefilter(candidate);
   for (const item of items instanceof Map ? items.values() : items) {
-    if (canBeDuplicate(item) && item.deletedAt == null && getDuplicateKey(item) === key)
+    if (canBeDuplicate(item) && item.deletedAt == null && getDuplicateKey(item) === key) {
       return item;
+    }
   }
   return null;
 }

@@ -12,7 +12,9 @@ const WEB_SCHEME_PATTERN = /https?:\/\//i;
 const URL_END_PATTERN =
   /[\0-\x1f\s<>“”«»…、。，！？；：（）「」『』【】《》\u200b\u2190-\u2bff\ud800-\udfff]/;
 const TRAILING_PUNCTUATION = `.,;:!?*'"’`;
-const GEO_URI_PATTERN = /\b(?:geo:(?=[-+\d?])|google\.navigation:)[^\s?]*(?:\?[^\r\n]*)?/i;
+// Apps leave the spaces in a query or a label unescaped.
+const GEO_URI_PATTERN =
+  /\bgeo:(?=[-+\d?])[^\s?()]*(?: -?\d+\.\d+)?(?:\?.*| ?\(.*\))?|\bgoogle\.navigation:.+/i;
 
 /** App URIs that have a web address, which is stored in their place. */
 const APP_URIS = [

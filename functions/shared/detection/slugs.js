@@ -8,7 +8,8 @@ const LETTER_PATTERN = /[a-z\u00c0-\uffff]/i;
 // A UUID, an undecodable escape, or one token that mixes letters and digits.
 const IDENTIFIER_PATTERN = /^[\da-f]{8}-[\da-f]{4}-|%[\da-f]{2}|^(?=\D*\d)[a-z\d.]+$/i;
 const FILE_EXTENSION_PATTERN = /\.(?:s?html?|php|aspx?|pdf|md)$/i;
-const TRAILING_ID_PATTERN = /[-_](?=[a-f]*\d)[\da-f]{6,}$/i;
+const ADJACENT_ID_PATTERN = /^\d{5,}[-_]|[-_](?=[a-f]*\d)[\da-f]{6,}$/gi;
+const LOCALE_OR_PARAMETER_PATTERN = /^(?:\w\w|intl)[-_]\w\w$|=/;
 const WIKI_PATH_PATTERN = /^\/wiki\/(.+)/;
 const PATH_TITLE_MIN_WORDS = 2;
 
@@ -35,10 +36,10 @@ export function formatSlug(slug) {
 function formatHeadlineSlug(segment) {
   const slug = decodeFormText(segment)
     .replace(FILE_EXTENSION_PATTERN, '')
-    .replace(TRAILING_ID_PATTERN, '');
-  if (IDENTIFIER_PATTERN.test(slug)) return null;
+    .replace(ADJACENT_ID_PATTERN, '');
+  if (IDENTIFIER_PATTERN.test(slug) || LOCALE_OR_PARAMETER_PATTERN.test(slug)) return null;
   const words = splitSlug(slug);
-  const plainWordCount = words.filter((word) => !/[\d=]|.[A-Z]/.test(word)).length;
+  const plainWordCount = words.filter((word) => !/\d|.[A-Z]/.test(word)).length;
   return plainWordCount >= PATH_TITLE_MIN_WORDS ? capitalizeText(words.join(' ')) : null;
 }
 
@@ -46,6 +47,9 @@ function formatHeadlineSlug(segment) {
 export function findPathTitle(path) {
   const wikiMatch = WIKI_PATH_PATTERN.exec(path);
   if (wikiMatch) return decodeFormText(wikiMatch[1].replace(/\+/g, '%2B')).replace(/_/g, ' ');
-  const [lastSegment = '', previousSegment = ''] = path.split('/').filter(Boolean).reverse();
-  return formatHeadlineSlug(lastSegment) ?? formatHeadlineSlug(previousSegment);
+  for (const segment of path.split('/').reverse()) {
+    const title = /[-_+%]/.test(segment) && formatHeadlineSlug(segment);
+    if (title) return title;
+  }
+  return null;
 }

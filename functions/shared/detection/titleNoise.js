@@ -26,9 +26,12 @@ const TITLE_TEMPLATES = [
   /^(.+?) – .+ - a MICHELIN Guide Restaurant$/,
   /^(.+?) - (?:movie: watch streaming|streaming tv show) online$/,
   /^Amazon\.[a-z.]+ ?: (.+?)(?:: \d{13}.*)?$/,
+  /^(?:Node|Way|Relation): (.+) \(\d+\)/,
   /^分享.*?《(.+)》/,
   /^(.+?) ?\(豆瓣\)$/,
   /^\[(?:네이버 ?지도|카카오맵|NAVER Maps?|KakaoMap)\] ?(.*)/,
+  /^Check out (?!this\b)(.+)/,
+  /^["“«「【(]([^"“”«»「」【】()]+)["”»」】)]$/,
 ];
 
 const SITE_SUFFIX_PATTERN = /^(.+) ([-–—|•·/]|::|on|sur|auf|en|su) (.{2,40})$/;

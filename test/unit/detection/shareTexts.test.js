@@ -84,6 +84,8 @@ describe('the title', () => {
     ['https://en.wikipedia.org/wiki/Heat_(1995_film)', 'Heat (1995 film)'],
     ['https://example.org/2024/why-we-walk-3f9a1c2b7d10', 'Why we walk'],
     ['https://example.org/why-we-walk/12345.html', 'Why we walk'],
+    ['https://example.org/en-us/1', 'example.org'],
+    ['"Piranesi" https://example.org/1', 'Piranesi'],
     ['https://www.example.org/p/Cx1-aB9_k', 'example.org'],
     ['https://www.imdb.com/title/tt0047478/', 'Film on IMDb'],
     ['https://music.apple.com/us/album/id1492263092', 'Music on Apple Music'],
@@ -130,6 +132,14 @@ test('blank text gives an empty link', () => {
     lng: null,
     address: null,
   });
+});
+
+test.each([
+  ['I think you might like this book: Piranesi https://a.co/d/abc', 'book'],
+  ['[네이버 지도]\n경복궁\nhttps://naver.me/abc', 'place'],
+  ['A kettle https://a.co/d/abc', 'link'],
+])('the share text %j makes its short link a %s', (text, expectedKind) => {
+  expect(parseSharedText(text).kind).toBe(expectedKind);
 });
 
 test('a typed ISBN is a book', () => {

@@ -124,6 +124,7 @@ const URLS_BY_EXPECTED_KIND = {
     www.booking.com/hotel/jp/tawaraya.en-gb.html
     www.airbnb.co.uk/rooms/1234567
     www.alltrails.com/trail/us/utah/angels-landing-trail
+    www.yelp.com/biz/de-young-museum-san-francisco
     w3w.co/filled.count.soap
     www.openstreetmap.org/way/5013364
     maps.google.com/?cid=10222232094831998944

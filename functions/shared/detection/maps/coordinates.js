@@ -1,5 +1,5 @@
 const DECIMAL_PAIR_PATTERN =
-  /^([-+]?\d{1,3}(?:\.\d+)?) ?[,~_/; ] ?([-+]?\d{1,3}(?:\.\d+)?)(?![\d.])/;
+  /^([-+]?\d{1,3}(?:\.\d+)?) ?[,~_/; ] ?([-+]?\d{1,3}(?:\.\d+)?)(?!\.?\d)/;
 
 const TYPED_COORDINATES_MAX_LENGTH = 80;
 const NUMBER = '\\d{1,3}(?:\\.\\d+)?';
@@ -12,8 +12,8 @@ const PREFIXED_PAIR_PATTERN = new RegExp(`^([NS] ?${ANGLE})${SEPARATOR}?([EW] ?$
 const SUFFIXED_PAIR_PATTERN = new RegExp(`^(${ANGLE} ?[NS])${SEPARATOR}?(${ANGLE} ?[EW])$`);
 const LAT_GROUP_INDEX = 1;
 const LNG_GROUP_INDEX = 6;
-// Without a degree sign, a hemisphere or three decimals, "12.50, 13.20" is more likely two prices.
-const COORDINATE_MARKER_PATTERN = /[°NS]|\.\d{3}/;
+// Without one of these marks, "12.50, 13.20" is more likely two prices.
+const COORDINATE_MARKER_PATTERN = /[°NS]|\.\d{3}|\.\d+,(?: ?-)?\d+\./;
 
 /** Returns `{ lat, lng }`, or null if out of range or at 0,0, which map links use for "unknown". */
 export function createPosition(lat, lng) {

@@ -39,6 +39,7 @@ export const GOOGLE_MAPS_READERS = [
   readPlacePosition,
   readPattern(/^\/maps\/(?:preview\/)?(?:place|search)\/(?!@|data=)([^/?#]+)/, parsePlaceQuery),
   readDestination,
+  readPattern(/^\/maps\/q=([^&#]+)/, parsePlaceQuery),
   readParameter('destination daddr q query', parsePlaceQuery),
   readLngFirstPosition,
   readParameter('ll viewpoint cbll center', parseLatLng),

@@ -1,7 +1,7 @@
 import { parseDecimalPair, parseTypedCoordinates } from './coordinates.js';
 import { decodePlusCode } from './gridCodes.js';
 
-const NUMBERS_ONLY_PATTERN = /^[-+\d., ]+$/;
+const NUMERIC_LOCATION_PATTERN = /^[-+\d., ]+$|^[-+]?\d+\.\d+, ?[-+]?\d+\.\d/;
 const SHORT_PLUS_CODE_PATTERN = /^[2-9CFGHJMPQRVWX]{4}[+ ][2-9CFGHJMPQRVWX]{2,3},? /;
 const PLACE_ID_PATTERN = /^place_id:/;
 // "10 Downing St, London" is an address as a whole; "Tate Modern, Bankside" starts with a name.
@@ -41,10 +41,11 @@ function splitLabel(query) {
  * are `lat,lng`, `lat,lng (Label)`, `Label@lat,lng`, a plus code, and `Name, address`.
  */
 export function parsePlaceQuery(text) {
-  const query = text.replace(/^loc: ?/, '');
+  // Older Google links list the stops of a route as "A to:B".
+  const query = text.replace(/^(?:loc|.* to): ?/, '');
   if (PLACE_ID_PATTERN.test(query)) return {};
   const { label, location } = splitLabel(query);
-  if (NUMBERS_ONLY_PATTERN.test(location)) {
+  if (NUMERIC_LOCATION_PATTERN.test(location)) {
     return { name: label, position: parseDecimalPair(location) };
   }
   const position = parsePositionText(location);

@@ -18,6 +18,23 @@ import {
 } from '../maps/placeReaders.js';
 import { parsePlaceQuery } from '../maps/placeText.js';
 
+// Beside `ll`, `q` is the pin's label and not a search, so a comma in it starts no address.
+function readAppleQuery({ parameters }) {
+  const query = parameters.get('q') ?? '';
+  const place = parsePlaceQuery(query);
+  return parameters.has('ll') && !place.position ? { name: query } : place;
+}
+
+const YANDEX_MAPS = {
+  name: 'Yandex Maps',
+  idPattern: /\/(?:org|geo|house|-)\/.|[?&]oid=\d|^\/maps\/\d/,
+  readers: [
+    readParameter('whatshere[point] poi[point] pt ll', parseLngLat),
+    readPattern(/\/(?:org|geo|house)\/([^/?#]+)/, parseNameSlug),
+    readParameter('text', parsePlaceQuery),
+  ],
+};
+
 /**
  * Map apps. A link that matches `pattern` (default: any) is a place if its `readers` find a
  * position, name or address, or if it matches `idPattern`, the forms that carry only an id.
@@ -44,7 +61,8 @@ export const MAP_SITES = [
       readParameter('coordinate ll', parseLatLng),
       readParameter('name', parseName),
       readParameter('address', parseAddress),
-      readParameter('q query daddr destination', parsePlaceQuery),
+      readAppleQuery,
+      readParameter('query daddr destination', parsePlaceQuery),
       readParameter('center sll near', parseLatLng),
     ],
   },
@@ -88,7 +106,7 @@ export const MAP_SITES = [
   },
   {
     name: 'HERE WeGo',
-    domains: 'wego.here.com share.here.com maps.here.com',
+    domains: 'here.com',
     idPattern: /^\/p\/./,
     readers: [
       readPattern(/^\/l\/([^/?#]+)/, parseLatLng),
@@ -97,17 +115,8 @@ export const MAP_SITES = [
       readParameter('map', parseLatLng),
     ],
   },
-  {
-    name: 'Yandex Maps',
-    domains: 'yandex.*',
-    pattern: /^\/(?:maps|harita|navi)\b|^\/(?:-\/|\?)/,
-    idPattern: /\/(?:org|geo|house|-)\/./,
-    readers: [
-      readParameter('whatshere[point] poi[point] pt ll', parseLngLat),
-      readPattern(/\/(?:org|geo|house)\/([^/?#]+)/, parseNameSlug),
-      readPattern(/^\/\w[^#]*[?&]text=([^&#]+)/, parsePlaceQuery),
-    ],
-  },
+  { ...YANDEX_MAPS, domains: 'yandex.*', pattern: /^\/(?:maps|harita|navi)\b/ },
+  { ...YANDEX_MAPS, domains: 'maps.yandex.*' },
   {
     name: '2GIS',
     domains: '2gis.*',
@@ -183,6 +192,12 @@ export const MAP_SITES = [
       readParameter('endname', parseName),
       readParameter('endaddress', parseAddress),
     ],
+  },
+  {
+    name: 'Yahoo!マップ',
+    domains: 'map.yahoo.co.jp',
+    idPattern: /[?&]gid=|\/place\/\w/,
+    readers: [readParameterPair('lat', 'lon')],
   },
   {
     name: 'Naver Map',

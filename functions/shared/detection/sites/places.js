@@ -21,6 +21,7 @@ export const PLACE_SITES = [
   ['Atlas Obscura', 'atlasobscura.com', /^\/places\/([^/?#]+)/],
   ['Foursquare', 'foursquare.com', /\/(?:v|venue)\/([^/?#]+)/],
   ['Foursquare', '4sq.com', /^\/\w/],
+  ['Yelp', 'yelp.*', /^\/biz\/([^/?#]+)/],
   ['Lonely Planet', 'lonelyplanet.com', /\/(?:attractions|points-of-interest)\/([^/?#]+)/],
   ['Wanderlog', 'wanderlog.com', /\/place\/details\/\d+(?:\/([^/?#]+))?/],
   ['Wikimapia', 'wikimapia.org', /^\/\d+\/(?:\w\w\/)?([^/?#]*)/],
@@ -37,6 +38,7 @@ export const PLACE_SITES = [
 
   // Hotels and rentals
   ['Booking.com', 'booking.com', /^\/hotel\/\w\w\/([^/?#.]+)/, /^\/Share-/],
+  ['MICHELIN Guide', 'guide.michelin.com', /\/hotels-stays\/[^/]+\/([^/?#]+)-\d/],
   ['Airbnb', 'airbnb.*', /^\/rooms\/(?:plus\/)?\d/, /^\/h\/([^/?#]+)/],
   ['Expedia', 'expedia.*', /-Hotels?-([^/?#.]+)\.h\d+\./, /\.h\d+\.\w/],
   ['Hotels.com', 'hotels.com', /^\/ho\d+(?:\/([^/?#]+))?/],

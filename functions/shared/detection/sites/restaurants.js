@@ -6,7 +6,11 @@ export const RESTAURANT_SITES = [
     'tripadvisor.*',
     /^\/Restaurant_Review-(?:g\d+-d\d+-Reviews-(?:or\d+-)?([^-.?#]+))?/,
   ],
-  ['Yelp', 'yelp.*', /^\/(?:biz|menu)\/([^/?#]+?)(?:-\d+)?(?:$|[/?#])/],
+  [
+    'Yelp',
+    'yelp.*',
+    /^\/(?:biz|menu)\/(?![^/?#]*\b(?:museum|hotel|zoo|gallery|library|theat(?:er|re)|books|salon|spa)-)([^/?#]+?)(?:-\d+)?(?:$|[/?#])/,
+  ],
   ['Yelp', 'yelp.to', /^\/[\w-]/],
   ['MICHELIN Guide', 'guide.michelin.com', /\/(?:restaurante?|ristorante)\/([^/?#]+)/],
   ['Gault&Millau', 'gaultmillau.*', /\/restaurants?\/([^/?#]+)/],
@@ -50,7 +54,7 @@ export const RESTAURANT_SITES = [
   [
     'TheFork',
     'thefork.* lafourchette.* eltenedor.es',
-    /^\/\w+\/([^/?#]+)-r\d+/,
+    /^\/(?:restaurante?|ristorante|restaurang)\/([^/?#]+)-r\d+/,
     /^\/(?:restaurante?|ristorante)\/([^/?#]+)\/\d/,
   ],
   [
