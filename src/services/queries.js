@@ -1,5 +1,5 @@
 // Every Firestore query that the app makes. Each needs its index in firestore.indexes.json.
-// `since` is a server time in ms, and `afterRow` is the last row of the previous page.
+// `since` and `until` are server times in ms, and `afterRow` is the last row of the previous page.
 import {
   collection,
   documentId,
@@ -11,7 +11,7 @@ import {
 } from 'firebase/firestore';
 
 import { toTimestamp } from './documents';
-import { PLACE_KINDS } from '../../functions/shared/kinds';
+import { LIBRARY_KINDS, PLACE_KINDS } from '../../functions/shared/kinds';
 import { USER_QUERY_MAX_RESULTS } from '../../functions/shared/limits';
 
 const OWNER_FIELDS = { items: 'ownerId', collections: 'ownerId', notes: 'authorId' };
@@ -25,6 +25,15 @@ function pageByTime(field, direction, { since = 0, afterRow, maxCount }) {
   if (afterRow) constraints.push(startAfter(toTimestamp(afterRow[field]), afterRow.id));
   if (maxCount) constraints.push(limit(maxCount));
   return constraints;
+}
+
+function filterSharedItems(ownerId, kinds) {
+  return [
+    where('ownerId', '==', ownerId),
+    where('isPrivate', '==', false),
+    where('deletedAt', '==', null),
+    where('kind', 'in', kinds),
+  ];
 }
 
 /** For each query name, a function from its parameters to `[collectionPath, ...constraints]`. */
@@ -49,17 +58,25 @@ const QUERY_DEFINITIONS = {
     orderBy('handle'),
     limit(USER_QUERY_MAX_RESULTS),
   ],
+  usersByHandles: ({ handles, until }) => [
+    'users',
+    where('handle', 'in', handles),
+    where('serverUpdatedAt', '<=', toTimestamp(until)),
+    limit(USER_QUERY_MAX_RESULTS),
+  ],
   feedRows: ({ userId, ...page }) => [
     `feed/${userId}/rows`,
     ...pageByTime('serverCreatedAt', 'desc', page),
   ],
   personPlaces: ({ ownerId, ...page }) => [
     'items',
-    where('ownerId', '==', ownerId),
-    where('isPrivate', '==', false),
-    where('deletedAt', '==', null),
-    where('kind', 'in', PLACE_KINDS),
+    ...filterSharedItems(ownerId, PLACE_KINDS),
     ...pageByTime('serverUpdatedAt', 'asc', page),
+  ],
+  personLibraryItems: ({ ownerId, until }) => [
+    'items',
+    ...filterSharedItems(ownerId, LIBRARY_KINDS),
+    where('serverUpdatedAt', '<=', toTimestamp(until)),
   ],
   personCollections: ({ ownerId, ...page }) => [
     'collections',

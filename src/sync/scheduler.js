@@ -7,9 +7,10 @@ export function getBackoffMs(failureCount) {
   return delayMs * (0.5 + Math.random() / 2);
 }
 
-/** Timers that all end when sync stops. */
+/** Timers that all end when sync stops, and the task runs that are under way. */
 export function createScheduler() {
   const cancelFunctions = new Set();
+  const activeRuns = new Set();
   let isStopped = false;
 
   /** Returns a function that cancels the call. */
@@ -27,10 +28,21 @@ export function createScheduler() {
     return cancelCall;
   }
 
+  function trackRun(run) {
+    activeRuns.add(run);
+    run.then(() => activeRuns.delete(run));
+    return run;
+  }
+
+  /** Resolves when no task is running, including those that a running task starts. */
+  async function waitUntilIdle() {
+    while (activeRuns.size > 0) await Promise.all(activeRuns);
+  }
+
   function stopScheduler() {
     isStopped = true;
     for (const cancelCall of cancelFunctions) cancelCall();
   }
 
-  return { scheduleCall, stop: stopScheduler };
+  return { scheduleCall, trackRun, waitUntilIdle, stop: stopScheduler };
 }

@@ -21,9 +21,10 @@ export function createSyncEngine({ userId, database, backend, device }) {
   let unsubscribeFunctions = [];
   let stopListenerFunctions = null;
 
-  /** Resolves when every worker has finished or failed once. */
+  /** Resolves when every worker, and all the work that it caused, has finished or failed once. */
   async function syncNow() {
     await Promise.all(Object.values(workers).map((worker) => worker.requestRun()));
+    await scheduler.waitUntilIdle();
   }
 
   function updateListeners() {

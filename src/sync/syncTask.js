@@ -48,7 +48,7 @@ export function createSyncTask({ connection, scheduler }, runTask) {
 
   function requestRun() {
     isRequested = true;
-    if (!isRunning) currentRun = runWhileRequested();
+    if (!isRunning) currentRun = scheduler.trackRun(runWhileRequested());
     return currentRun;
   }
 

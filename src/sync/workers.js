@@ -1,3 +1,4 @@
+import { createCircleWorkers } from './circle/circleWorkers';
 import { createLinkWorker } from './linkWorker';
 import { createPhotoWorker } from './photoWorker';
 import { createProfileWorker } from './profileWorker';
@@ -17,5 +18,6 @@ export function createWorkers(context) {
     items: createPullWorker(context, 'items'),
     collections: createPullWorker(context, 'collections'),
     notes: createPullWorker(context, 'notes'),
+    ...createCircleWorkers(context),
   };
 }

@@ -1,0 +1,122 @@
+import isEqual from 'fast-deep-equal';
+
+import { pullSharedRows, revalidateLibraryItems } from './sharedRows';
+import { subscribeToNewFollows } from './tableChanges';
+import { joinIds } from '../../../functions/shared/documentIds';
+import { isPlaceKind } from '../../../functions/shared/kinds';
+import { getFolloweeCursorId, putFetchResults } from '../../store/circleRows';
+import { selectFolloweeIds } from '../../store/relations';
+import { memoizeByIdentity } from '../../store/selectors';
+import { createSyncTask } from '../syncTask';
+
+const PEOPLE_PER_WRITE = 20;
+
+const groupByOwner = memoizeByIdentity((table) => {
+  const rowsByOwnerId = new Map();
+  for (const row of table.values()) {
+    if (!rowsByOwnerId.has(row.ownerId)) rowsByOwnerId.set(row.ownerId, []);
+    rowsByOwnerId.get(row.ownerId).push(row);
+  }
+  return rowsByOwnerId;
+});
+
+async function fetchChanges(reader, tables, ownerId) {
+  const cursorId = getFolloweeCursorId(ownerId);
+  const cursor = tables.cursors.get(cursorId);
+  const storedItems = groupByOwner(tables.circleItems).get(ownerId) ?? [];
+
+  const [places, collections, libraryItems] = await Promise.all([
+    pullSharedRows(reader, {
+      queryName: 'personPlaces',
+      ownerId,
+      storedRows: storedItems.filter((item) => isPlaceKind(item.kind)),
+      cursor: cursor?.places,
+    }),
+    pullSharedRows(reader, {
+      queryName: 'personCollections',
+      ownerId,
+      storedRows: groupByOwner(tables.circleCollections).get(ownerId) ?? [],
+      cursor: cursor?.collections,
+    }),
+    revalidateLibraryItems(reader, {
+      ownerId,
+      storedRows: storedItems.filter((item) => !isPlaceKind(item.kind)),
+      cursor: cursor?.libraryItems,
+    }),
+  ]);
+  return {
+    itemResults: [...places.results, ...libraryItems.results],
+    collectionResults: collections.results,
+    cursor: {
+      id: cursorId,
+      followeeId: ownerId,
+      places: places.cursor,
+      collections: collections.cursor,
+      libraryItems: libraryItems.cursor,
+    },
+  };
+}
+
+/** Tables are written in the order of their first change, so all rows come before any cursor. */
+function putChanges(batch, changesList) {
+  for (const { itemResults, collectionResults } of changesList) {
+    putFetchResults(batch, 'circleItems', itemResults);
+    putFetchResults(batch, 'circleCollections', collectionResults);
+  }
+  for (const { cursor } of changesList) {
+    if (!isEqual(batch.getRow('cursors', cursor.id), cursor)) batch.putRow('cursors', cursor);
+  }
+}
+
+/** Keeps the places, collections and stored items of the people whom the user follows up to date. */
+export function createFolloweeWorker(context) {
+  const { database, reader, runExclusively, userId } = context;
+  const queuedIds = new Set();
+
+  async function pullFollowees(followeeIds) {
+    const tables = database.getTables();
+    const follows = followeeIds
+      .map((followeeId) => tables.follows.get(joinIds(userId, followeeId)))
+      .filter((follow) => follow?.syncState === 'synced');
+    const changesList = await Promise.all(
+      follows.map(({ followeeId }) =>
+        reader.resolveNullIfDenied(fetchChanges(reader, tables, followeeId)),
+      ),
+    );
+
+    await database.write((batch) => {
+      putChanges(batch, changesList.filter(Boolean));
+      // A denial means that the follow has ended. A block ends it before its document is deleted.
+      follows.forEach((follow, index) => {
+        const isEnded = !changesList[index] && batch.getRow('follows', follow.id) === follow;
+        if (isEnded) batch.deleteRow('follows', follow.id);
+      });
+    });
+  }
+
+  async function pullNextFollowees() {
+    const followeeIds = [...queuedIds].slice(0, PEOPLE_PER_WRITE);
+    for (const followeeId of followeeIds) queuedIds.delete(followeeId);
+    try {
+      await pullFollowees(followeeIds);
+    } catch (error) {
+      for (const followeeId of followeeIds) queuedIds.add(followeeId);
+      throw error;
+    }
+  }
+
+  const drainQueue = createSyncTask(context, async () => {
+    while (queuedIds.size > 0) await runExclusively(pullNextFollowees);
+  });
+
+  function requestPeople(followeeIds) {
+    for (const followeeId of followeeIds) queuedIds.add(followeeId);
+    return drainQueue();
+  }
+  subscribeToNewFollows(database, requestPeople);
+
+  return {
+    requestPeople,
+    requestRun: () => requestPeople(selectFolloweeIds(database.getTables())),
+  };
+}
