@@ -6,6 +6,7 @@ import {
   URL_MAX_LENGTH,
 } from '../../functions/shared/limits';
 import { DELETE_ACCOUNT_RATE_LIMIT } from '../../functions/src/account/deleteAccount';
+import { MINUTE_MS } from '../../functions/src/durations';
 import { DELETE_MEDIA_RATE_LIMIT } from '../../functions/src/media/deleteMedia';
 import { UPLOAD_RATE_LIMIT } from '../../functions/src/media/uploadMedia';
 import { getCounterReference } from '../../functions/src/rateLimit';
@@ -17,6 +18,11 @@ const REPORT = { targetType: 'item', targetId: 'heat', reason: 'spam', details: 
 const EMAIL = 'ana@example.com';
 
 const SIGNED_IN_CALLS = [
+  {
+    name: 'inspectLink',
+    data: { url: FUNCTIONS_URL },
+    rateLimit: { maxCalls: 1200, windowMs: 10 * MINUTE_MS },
+  },
   { name: 'uploadMedia', data: { jpegBase64: '' }, rateLimit: UPLOAD_RATE_LIMIT },
   { name: 'deleteMedia', data: { mediaId: 'photo' }, rateLimit: DELETE_MEDIA_RATE_LIMIT },
   { name: 'submitReport', data: REPORT, rateLimit: REPORT_RATE_LIMIT },
