@@ -86,3 +86,10 @@ export const webUrlSchema = v.pipe(
   createTextSchema(URL_MAX_LENGTH),
   v.regex(/^https?:\/\/\S+$/i, 'A link starts with https:// and has no spaces.'),
 );
+
+/** A link field that may be left blank, which gives null. */
+export const optionalWebUrlSchema = v.pipe(
+  v.string(),
+  v.transform((text) => text.trim() || null),
+  v.nullable(webUrlSchema),
+);

@@ -21,9 +21,22 @@ export function saveItems(account, fieldsList, { collectionIds = [] } = {}) {
 
 export function updateItems(account, itemIds, changes) {
   return account.database.write((batch) => {
-    for (const itemId of itemIds)
+    for (const itemId of itemIds) {
       batch.updateRow('items', itemId, (item) => editItem(item, changes));
+    }
   });
+}
+
+/** Edits the fields that are given. `photoUri` is a picked photo, or null to remove the image. */
+export async function updateItemWithPhoto(account, itemId, { photoUri, ...changes }) {
+  const { photos } = account.device;
+  const localImagePath = photoUri && (await photos.storePhoto(photoUri));
+  try {
+    await updateItems(account, [itemId], { ...changes, localImagePath });
+  } catch (error) {
+    if (localImagePath) await photos.deletePhoto(localImagePath);
+    throw error;
+  }
 }
 
 /** Deletes the items and their collection entries. Resolves with a function that undoes both. */
