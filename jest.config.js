@@ -41,6 +41,7 @@ const NATIVE_PACKAGES = [
   '@?react-native',
   '@?expo',
   '@react-navigation',
+  '@firebase/firestore/dist/[^/]+[.]rn[.]js',
   '@gorhom',
   '@shopify',
   'standard-navigation',

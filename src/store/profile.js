@@ -3,7 +3,9 @@ import { displayNameSchema, handleSchema } from '../../functions/shared/schemas'
 import { UserFacingError } from '../domain/errors';
 import { replacePhoto } from '../domain/photos';
 import { editRow } from '../domain/rows';
-import { parseInput } from '../domain/validation';
+import { parseFields } from '../domain/validation';
+
+const PROFILE_SCHEMAS = { handle: handleSchema, displayName: displayNameSchema };
 
 export class HandleTakenError extends UserFacingError {
   constructor(handle) {
@@ -18,27 +20,24 @@ export async function isHandleAvailable({ backend, userId }, handle) {
 }
 
 /**
- * Creates or edits the profile. Only a new handle needs the server.
- * `localImagePath` replaces the avatar, removes it when null, and keeps it when undefined.
+ * Creates the profile, or edits the fields that are given. Only `handle` needs the server.
+ * `avatarUri` is a picked photo, or null to remove the avatar.
  */
-export async function saveProfile({ backend, database, userId }, { localImagePath, ...fields }) {
-  const handle = parseInput(handleSchema, fields.handle);
-  const displayName = parseInput(displayNameSchema, fields.displayName);
+export async function saveProfile({ backend, database, device, userId }, { avatarUri, ...fields }) {
+  const { handle, displayName } = parseFields(PROFILE_SCHEMAS, fields);
 
-  const claimedProfiles = [];
-  if (handle !== database.getTables().profile.get(userId)?.handle) {
-    const claimedProfile = await backend.claimHandle({ userId, handle, displayName });
-    if (!claimedProfile) throw new HandleTakenError(handle);
-    claimedProfiles.push(claimedProfile);
+  function updateProfile(getNextProfile) {
+    return database.write((batch) => batch.updateRow('profile', userId, getNextProfile));
   }
 
-  await database.write((batch) => {
-    putPushedRows(batch, 'profile', claimedProfiles);
-    batch.updateRow('profile', userId, (profile) => editRow(profile, { displayName }));
-    if (localImagePath !== undefined) {
-      batch.updateRow('profile', userId, (profile) =>
-        replacePhoto('profile', profile, localImagePath),
-      );
-    }
-  });
+  if (handle) {
+    const claimedProfile = await backend.claimHandle({ userId, handle, displayName });
+    if (!claimedProfile) throw new HandleTakenError(handle);
+    await database.write((batch) => putPushedRows(batch, 'profile', [claimedProfile]));
+  }
+  if (displayName) await updateProfile((profile) => editRow(profile, { displayName }));
+  if (avatarUri !== undefined) {
+    const localImagePath = avatarUri && (await device.photos.storePhoto(avatarUri));
+    await updateProfile((profile) => replacePhoto('profile', profile, localImagePath));
+  }
 }

@@ -28,3 +28,10 @@ export function discardFailedRow(account, tableName, rowId) {
     else batch.deleteRow(tableName, rowId);
   });
 }
+
+export function retryAllFailedRows(account) {
+  return account.database.write((batch) => {
+    const { failedEntries } = selectUnsyncedEntries(batch.tables);
+    for (const { tableName, row } of failedEntries) batch.putRow(tableName, markPending(row));
+  });
+}

@@ -92,7 +92,7 @@ export async function createSignedInPhone({ displayName = 'Ana', handle } = {}) 
   const user = { userId, email: `${userId}@example.com`, handle: handle ?? userId, displayName };
   await createAuthUser(user);
   const phone = await createSecondPhone(user);
-  await saveProfile(phone.account, user);
+  await saveProfile(phone.account, { handle: user.handle, displayName });
   await waitUntil(() => phone.getTables().cursors.get('items')?.isComplete);
   return phone;
 }

@@ -1,0 +1,34 @@
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { describeError } from '../../domain/errors';
+import { useAccount } from '../../hooks/useAccount';
+import { useSignOut } from '../../hooks/useSignOut';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+
+const OFFLINE_MESSAGE = 'This phone needs a connection once, to fetch your account.';
+
+/** Shown after sign-in, until the server has said whether the user has a profile. */
+export function AccountLoadingScreen() {
+  const { sync } = useAccount();
+  const { isOffline, localError } = useSyncStatus();
+  const confirmSignOut = useSignOut();
+
+  if (!isOffline && !localError) {
+    return (
+      <ScrollScreen>
+        <EmptyState title="Opening your library…" accent="library…" />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ScrollScreen footer={<Button label="Sign out" variant="text" onPress={confirmSignOut} />}>
+      <ErrorState
+        title="Can’t open your library yet."
+        message={localError ? describeError(localError) : OFFLINE_MESSAGE}
+        onRetry={sync.syncNow}
+      />
+    </ScrollScreen>
+  );
+}

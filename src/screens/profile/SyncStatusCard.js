@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { describeError } from '../../domain/errors';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { SPACING } from '../../theme/metrics';
+
+function explainStatus({ isOffline, isSessionExpired, localError, failedCount, pendingCount }) {
+  if (failedCount > 0) {
+    return {
+      icon: 'alert-circle-outline',
+      tone: 'danger',
+      message: 'Some changes couldn’t be backed up',
+    };
+  }
+  if (isOffline) {
+    return {
+      icon: 'cloud-offline-outline',
+      tone: 'muted',
+      message: 'Keep saving. It all syncs once you’re online',
+    };
+  }
+  if (isSessionExpired) {
+    return {
+      icon: 'key-outline',
+      tone: 'warning',
+      message: 'Your session has ended. Nothing is lost: sign in again to sync',
+    };
+  }
+  if (localError)
+    return { icon: 'warning-outline', tone: 'warning', message: describeError(localError) };
+  if (pendingCount > 0) {
+    return {
+      icon: 'cloud-upload-outline',
+      tone: 'warning',
+      message: 'Backing up your latest changes',
+    };
+  }
+  return {
+    icon: 'cloud-done-outline',
+    tone: 'success',
+    message: 'Everything on this phone is backed up',
+  };
+}
+
+export function SyncStatusCard({ onPress }) {
+  const status = useSyncStatus();
+  const { icon, tone, message } = explainStatus(status);
+
+  return (
+    <Card onPress={onPress} label={`Sync status: ${status.label}`} style={styles.card}>
+      <Icon name={icon} tone={tone} size={24} />
+      <View style={styles.texts}>
+        <AppText variant="title">{status.label}</AppText>
+        <AppText variant="caption" tone="secondary">
+          {message}
+        </AppText>
+      </View>
+      {onPress && <Icon name="chevron-forward" size={16} tone="muted" />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,81 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { shortenText } from '../../../functions/shared/text';
+import { Divider } from '../../components/Divider';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { useAccount, useRow } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { discardFailedRow, retryFailedRow } from '../../store/unsyncedRows';
+import { SPACING } from '../../theme/metrics';
+
+const TITLE_PREVIEW_LENGTH = 60;
+
+const ROW_TYPES = {
+  profile: { label: 'Profile', icon: 'person-outline' },
+  items: { label: 'Save', deletedLabel: 'Deleted save', icon: 'bookmark-outline' },
+  collections: { label: 'Collection', deletedLabel: 'Deleted collection', icon: 'albums-outline' },
+  notes: { label: 'Note', deletedLabel: 'Deleted note', icon: 'create-outline' },
+  follows: { label: 'Follow', deletedLabel: 'Unfollow', icon: 'people-outline' },
+  blocks: { label: 'Block', deletedLabel: 'Unblock', icon: 'ban-outline' },
+  messages: { label: 'Message', icon: 'chatbubble-outline' },
+};
+
+function FailedRowActions({ tableName, row, title }) {
+  const account = useAccount();
+  const requestConfirmation = useConfirm();
+  const [retryRow] = useAction(() => retryFailedRow(account, tableName, row.id));
+  const [discardRow] = useAction(async () => {
+    const choice = await requestConfirmation({
+      title: 'Discard this change?',
+      message: row.baseRow
+        ? 'It goes back to how it was at the last sync.'
+        : 'It exists only on this phone, so it will be gone for good.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (choice === 'confirm') await discardFailedRow(account, tableName, row.id);
+  });
+
+  return (
+    <View style={styles.actions}>
+      <IconButton icon="trash-outline" label={`Discard ${title}`} onPress={discardRow} />
+      <IconButton icon="refresh" variant="accent" label={`Retry ${title}`} onPress={retryRow} />
+    </View>
+  );
+}
+
+/** A pending or failed row of any table. */
+export const UnsyncedRow = memo(function UnsyncedRow({ tableName, row }) {
+  const person = useRow('people', row.followeeId ?? row.blockedId);
+  const { label, deletedLabel, icon } = ROW_TYPES[tableName];
+  const text = row.title ?? row.body ?? row.displayName ?? person?.displayName ?? 'Someone';
+  const title = shortenText(text, TITLE_PREVIEW_LENGTH);
+  const hasFailed = row.syncState === 'failed';
+
+  return (
+    <>
+      <ListRow
+        icon={icon}
+        iconTone={hasFailed ? 'danger' : 'secondary'}
+        title={title}
+        subtitle={`${row.deletedAt ? deletedLabel : label} · ${hasFailed ? 'Couldn’t sync' : 'Waiting'}`}
+        trailing={
+          hasFailed ? (
+            <FailedRowActions tableName={tableName} row={row} title={title} />
+          ) : (
+            <Icon name="time-outline" tone="warning" />
+          )
+        }
+      />
+      <Divider />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: SPACING.sm },
+});
