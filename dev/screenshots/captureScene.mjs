@@ -4,7 +4,7 @@ import path from 'node:path';
 import { PREVIEW_URL } from './previewServer.mjs';
 import { createSceneHelpers } from './sceneHelpers.mjs';
 import { waitForStablePage } from './stablePage.mjs';
-import { ROOT_DIRECTORY } from '../backend/settings.js';
+import { LOOPBACK_HOST, PORTS, ROOT_DIRECTORY } from '../backend/settings.js';
 import { openLoopbackPage } from '../chromium.js';
 import { CONDITIONS_STORAGE_KEY } from '../preview/conditions.mjs';
 import { PEOPLE } from '../seed/data/people.mjs';
@@ -13,6 +13,7 @@ import { copyAccount, createNewcomer } from '../seed/seed.mjs';
 const THEMES = ['dark', 'light'];
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const NARROW_VIEWPORT = { width: 320, height: 693 };
+const MEDIA_URL_GLOB = `http://${LOOPBACK_HOST}:${PORTS.functions}/**/getMedia*`;
 const ACTION_TIMEOUT_MS = 30_000;
 const PAGE_ERROR_MAX_LENGTH = 600;
 const EMPTY_METADATA = {
@@ -92,12 +93,13 @@ async function captureVariants(page, { name, isNarrowToo }) {
 }
 
 /** Captures `scene` in a browser context of its own. A failure is returned as `error`. */
-export async function captureScene(browser, scene) {
+export async function captureScene({ browser, handleMediaRoute }, scene) {
   const failurePath = getOutputPath(`${scene.name}-FAILED`);
   await rm(failurePath, { force: true });
   const page = await openScenePage(browser, scene);
   const pageErrors = collectPageErrors(page);
   try {
+    await page.route(MEDIA_URL_GLOB, handleMediaRoute);
     await prepareScene(page, scene);
     await captureVariants(page, scene);
     return { error: null, pageErrors };

@@ -4,6 +4,7 @@ import { connect } from 'node:net';
 
 import { captureScene } from './captureScene.mjs';
 import { loadScenes } from './loadScenes.mjs';
+import { createMediaHandler } from './mediaCache.mjs';
 import { exportPreview, servePreview } from './previewServer.mjs';
 import { runWithLocalBackend } from '../backend/localBackend.mjs';
 import { checkPortsAreFree, runScript, SetupError } from '../backend/prerequisites.mjs';
@@ -35,9 +36,10 @@ async function captureScenes(scenes) {
   await seedAccounts({ host: LOOPBACK_HOST });
   const browser = await launchChromium();
   const previewServer = await servePreview();
+  const handleMediaRoute = createMediaHandler();
   try {
     for (const scene of scenes) {
-      const result = await captureScene(browser, scene);
+      const result = await captureScene({ browser, handleMediaRoute }, scene);
       printResult(scene, result);
       if (result.error) process.exitCode = 1;
     }

@@ -6,7 +6,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { buildCircleDocuments } from './circleDocuments.mjs';
 import { PEOPLE } from './data/people.mjs';
-import { waitForFeedRows } from './feedRows.mjs';
+import { writeFeedRows } from './feedRows.mjs';
 import { storeArtwork } from './images.mjs';
 import { buildLibraryDocuments } from './libraryDocuments.mjs';
 import { HANDLE_MAX_LENGTH } from '../../functions/shared/limits.js';
@@ -52,11 +52,12 @@ export async function seedAccounts({ host }) {
   const existingProfile = await firestore.doc(`users/${PEOPLE.ana.userId}`).get();
   if (existingProfile.exists) return;
 
-  const context = { people: PEOPLE, now: new Date() };
-  const documents = buildDocuments(context);
+  const documents = buildDocuments({ people: PEOPLE, now: new Date() });
   await Promise.all(Object.values(PEOPLE).map(createAuthUser));
   await writeDocuments(documents, host);
-  await waitForFeedRows(firestore, context, documents);
+  for (const person of Object.values(PEOPLE)) {
+    await writeFeedRows(firestore, { people: PEOPLE, documents, person });
+  }
 }
 
 /** Writes a copy of the seeded account `name` under a new id, email and handle, and returns it. */
@@ -71,13 +72,13 @@ export async function copyAccount(name) {
   };
 
   const now = new Date();
-  const context = { people: { ...PEOPLE, [name]: person }, now };
-  const documents = buildDocuments(context);
+  const people = { ...PEOPLE, [name]: person };
+  const documents = buildDocuments({ people, now });
   const seededPaths = new Set(buildDocuments({ people: PEOPLE, now }).map(({ path }) => path));
   const newDocuments = documents.filter(({ path }) => !seededPaths.has(path));
   await createAuthUser(person);
   await writeDocuments(newDocuments, LOOPBACK_HOST);
-  await waitForFeedRows(firestore, context, documents);
+  await writeFeedRows(firestore, { people, documents, person });
   return person;
 }
 

@@ -1,4 +1,4 @@
-import { drawHills, drawMountains, drawSea } from './landscapes.mjs';
+import { drawHills, drawLighthouse, drawMountains, drawSea } from './landscapes.mjs';
 import { drawCoverLettering, drawPosterLettering } from './lettering.mjs';
 import { PALETTES } from './palettes.mjs';
 import { drawLeaves, drawShapes, drawTiles, drawWaves } from './patterns.mjs';
@@ -12,6 +12,7 @@ const COMPOSITIONS = {
   coffee: drawCoffee,
   hills: drawHills,
   leaves: drawLeaves,
+  lighthouse: drawLighthouse,
   mountains: drawMountains,
   record: drawRecord,
   rooftops: drawRooftops,

@@ -97,3 +97,22 @@ export function drawMountains({ paper, glow, light, mid, deep, ink }, random) {
     drawBirds(140, 210, ink),
   ];
 }
+
+export function drawLighthouse({ paper, glow, accent, light, mid, deep, ink }, random) {
+  return [
+    drawGradient(0, 700, [ink, deep, mid, light]),
+    drawSeries(40, () =>
+      drawCircle(random.pickNumber(0, WIDTH), random.pickNumber(0, 440), 2.5, paper),
+    ),
+    drawPath('M500 262L0 130V380Z', glow, { opacity: 0.4 }),
+    drawGradient(700, HEIGHT - 700, [deep, ink]),
+    drawSeries(4, (index) =>
+      drawStroke(`M${(index % 2) * 70 - 20} ${740 + index * 52}q30 -18 60 0t60 0t60 0`, light, 6),
+    ),
+    drawPath('M460 300H540L570 680H430Z', paper),
+    drawPath('M454 376H546L552 452H448ZM442 528H558L564 604H436Z', accent),
+    drawSun(500, 262, 36, glow),
+    drawPath('M452 234L500 184L548 234ZM444 290H556V308H444Z', ink),
+    drawPath('M190 960L290 770L360 740L400 668H610L690 720L800 700V960Z', ink),
+  ];
+}

@@ -42,7 +42,7 @@ export const WORKS = {
   Sodade: defineSong('sodade', 'shapes/cobalt'),
   'Peace Piece': defineSong('peace+piece', 'record/dusk'),
 
-  'How to read a tide table': defineArticle('Tide_table', 'sea/dusk'),
+  'How to read a tide table': defineArticle('Tide_table', 'lighthouse/dusk'),
   'The pavements of Lisbon': defineArticle('Portuguese_pavement', 'waves/lagoon'),
   'Why paths appear where people walk': defineArticle('Desire_path'),
   'Preserving lemons': defineArticle('Preserved_lemon', 'leaves/cobalt'),
