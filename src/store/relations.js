@@ -40,6 +40,13 @@ export function selectFollowerIds(tables) {
   return collectFollowerIds(tables.followers)(tables.blocks);
 }
 
+/** Returns 'self', 'blocked', 'following' or 'none'. */
+export function selectRelation(tables, personId) {
+  if (tables.profile.has(personId)) return 'self';
+  if (selectBlockedIds(tables).has(personId)) return 'blocked';
+  return selectFolloweeIds(tables).has(personId) ? 'following' : 'none';
+}
+
 export function hasPulledRelations(tables) {
   return tables.cursors.has(RELATIONS_CURSOR_ID);
 }

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+
+import { PersonAvatar } from './PersonAvatar';
+import { SPACING } from '../../theme/metrics';
+import { Handle } from '../Handle';
+import { Headline } from '../Headline';
+
+/** The avatar, name and handle at the top of a profile. */
+export function PersonHeader({ person, avatarSize = 84, trailing, style }) {
+  return (
+    <View style={[styles.header, style]}>
+      <PersonAvatar person={person} size={avatarSize} />
+      <View style={styles.names}>
+        <Headline variant="subheadline" numberOfLines={3}>
+          {person.displayName}
+        </Headline>
+        <Handle handle={person.handle} variant="label" />
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.lg },
+  names: { flex: 1, gap: SPACING.xxs },
+});

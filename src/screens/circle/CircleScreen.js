@@ -1,0 +1,41 @@
+import { FeedList } from './FeedList';
+import { CIRCLE_WINDOW_DAYS } from '../../../functions/shared/limits';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+
+function CircleHeader({ navigation }) {
+  const { isOffline } = useSyncStatus();
+
+  return (
+    <TabHeader
+      label={`Last ${CIRCLE_WINDOW_DAYS} days${isOffline ? ' · Offline' : ''}`}
+      title="Your circle."
+      accent="circle."
+      trailing={
+        <>
+          <IconButton
+            icon="person-add-outline"
+            label="Find people"
+            onPress={() => navigation.navigate('FindPeople')}
+          />
+          <IconButton
+            icon="chatbubbles-outline"
+            label="Conversations"
+            onPress={() => navigation.navigate('Conversations')}
+          />
+        </>
+      }
+    />
+  );
+}
+
+export function CircleScreen({ navigation }) {
+  return (
+    <Screen>
+      <CircleHeader navigation={navigation} />
+      <FeedList />
+    </Screen>
+  );
+}

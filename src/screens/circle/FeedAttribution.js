@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Handle } from '../../components/Handle';
+import { PersonAvatar } from '../../components/people/PersonAvatar';
+import { Touchable } from '../../components/Touchable';
+import { formatShortTime } from '../../domain/timeLabels';
+import { useRow } from '../../hooks/useAccount';
+import { SPACING } from '../../theme/metrics';
+
+/** "@noor saved a book · 12 min". It opens the profile, unless `onPress` gives the text a target. */
+export function FeedAttribution({ row, nowMs, description, onPress, trailing }) {
+  const navigation = useNavigation();
+  const actor = useRow('people', row.actorId);
+
+  function openProfile() {
+    navigation.navigate('PersonProfile', { userId: row.actorId });
+  }
+
+  if (!actor) return null;
+  return (
+    <View style={styles.attribution}>
+      <Touchable
+        label={`Profile of ${actor.displayName}`}
+        onPress={openProfile}
+        style={styles.avatar}
+      >
+        <PersonAvatar person={actor} size={28} />
+      </Touchable>
+      <Touchable
+        label={`@${actor.handle} ${description}`}
+        onPress={onPress ?? openProfile}
+        style={styles.description}
+      >
+        <AppText variant="caption" tone="secondary" numberOfLines={2}>
+          <Handle handle={actor.handle} tone="primary" weight="semibold" /> {description}
+        </AppText>
+      </Touchable>
+      {trailing}
+      <AppText variant="label">{formatShortTime(row.serverCreatedAt, nowMs)}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  attribution: { alignItems: 'center', flexDirection: 'row', paddingTop: 6 },
+  avatar: { justifyContent: 'center', marginRight: -6 },
+  description: { flex: 1, justifyContent: 'center', marginRight: SPACING.sm },
+});

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { CIRCLE_WINDOW_DAYS } from '../../../functions/shared/limits';
+import { EmptyState } from '../../components/EmptyState';
+import { PendingPullState } from '../../components/people/PendingPullState';
+import { useTables } from '../../hooks/useAccount';
+import { FEED_CURSOR_ID } from '../../store/feed';
+import { hasPulledRelations, selectFolloweeIds } from '../../store/relations';
+
+const NO_FOLLOWS_TEXTS = {
+  title: 'Follow people whose taste you trust.',
+  accent: 'trust.',
+  message: 'What they save, collect and write shows up here. No likes, no counts, and it ends.',
+};
+
+const NO_ACTIVITY_TEXTS = {
+  title: 'All quiet for now.',
+  accent: 'quiet',
+  message: `Nobody you follow has shared anything in the last ${CIRCLE_WINDOW_DAYS} days. New finds appear as they’re made.`,
+};
+
+function isFeedLoaded(tables) {
+  return (
+    hasPulledRelations(tables) &&
+    tables.cursors.has(FEED_CURSOR_ID) &&
+    [...tables.feedRows.values()].every((row) => tables.people.has(row.actorId))
+  );
+}
+
+export function FeedEmptyState() {
+  const navigation = useNavigation();
+  const isLoaded = useTables(isFeedLoaded);
+  const hasFollowees = useTables((tables) => selectFolloweeIds(tables).size > 0);
+
+  if (!isLoaded) return <PendingPullState subject="Your circle" />;
+  return (
+    <EmptyState
+      {...(hasFollowees ? NO_ACTIVITY_TEXTS : NO_FOLLOWS_TEXTS)}
+      icon="people-outline"
+      stampText="Findling · Good finds travel · By hand"
+      action={{
+        label: hasFollowees ? 'Find more people' : 'Find people to follow',
+        icon: 'person-add-outline',
+        variant: hasFollowees ? 'secondary' : 'primary',
+        onPress: () => navigation.navigate('FindPeople'),
+      }}
+      style={styles.emptyState}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyState: { paddingBottom: 0, paddingTop: 56 },
+});

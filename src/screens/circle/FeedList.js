@@ -1,0 +1,77 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useRef } from 'react';
+import { View } from 'react-native';
+
+import { FeedEmptyState } from './FeedEmptyState';
+import { FeedFooter } from './FeedFooter';
+import { FeedRow } from './FeedRow';
+import { NotePrompt } from './NotePrompt';
+import { useCurrentTime } from './useCurrentTime';
+import { usePinnedFeed } from './usePinnedFeed';
+import { Button } from '../../components/Button';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useStyles } from '../../theme/useStyles';
+
+// FlashList would hide a row that arrives at the top above the viewport. usePinnedFeed decides instead.
+const POSITION_OPTIONS = { disabled: true };
+
+export function FeedList() {
+  const styles = useStyles(createStyles);
+  const { feed } = useAccount().sync.workers;
+  const listRef = useRef(null);
+  const nowMs = useCurrentTime();
+  const { displayedRows, hasNewRows, handleScroll } = usePinnedFeed();
+  const [loadOlderPage, isLoadingPage] = useAction(feed.requestOlderPage);
+  const renderRow = useCallback(({ item }) => <FeedRow row={item} nowMs={nowMs} />, [nowMs]);
+  useScrollToTop(listRef);
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        aria-label="Circle activity"
+        data={displayedRows}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => row.type}
+        renderItem={renderRow}
+        ListHeaderComponent={NotePrompt}
+        ListEmptyComponent={FeedEmptyState}
+        ListFooterComponent={
+          displayedRows.length > 0 ? (
+            <FeedFooter isLoading={isLoadingPage} onLoadPress={loadOlderPage} />
+          ) : null
+        }
+        refreshControl={<SyncRefreshControl />}
+        maintainVisibleContentPosition={POSITION_OPTIONS}
+        onEndReached={loadOlderPage}
+        onScroll={handleScroll}
+        contentContainerStyle={styles.content}
+      />
+      {hasNewRows && (
+        <Button
+          label="New finds"
+          icon="arrow-up"
+          size="small"
+          onPress={() => listRef.current.scrollToTop({ animated: true })}
+          style={styles.newRowsButton}
+        />
+      )}
+    </View>
+  );
+}
+
+function createStyles({ colors, spacing }) {
+  return {
+    container: { flex: 1 },
+    content: { paddingBottom: spacing.xl, paddingHorizontal: spacing.screen },
+    newRowsButton: {
+      alignSelf: 'center',
+      boxShadow: `0 6px 18px ${colors.shadow}`,
+      position: 'absolute',
+      top: spacing.sm,
+    },
+  };
+}

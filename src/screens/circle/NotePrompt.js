@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { useStyles } from '../../theme/useStyles';
+
+export function NotePrompt() {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+
+  return (
+    <Touchable
+      label="Write a note"
+      onPress={() => navigation.navigate('NoteComposer')}
+      style={styles.prompt}
+    >
+      <Icon name="create-outline" size={18} tone="muted" />
+      <AppText tone="muted" style={styles.text}>
+        Write a note to your followers
+      </AppText>
+    </Touchable>
+  );
+}
+
+function createStyles({ colors, radii, sizes, spacing }) {
+  return {
+    prompt: {
+      alignItems: 'center',
+      backgroundColor: colors.surface,
+      borderColor: colors.border,
+      borderRadius: radii.sheet,
+      borderWidth: sizes.hairline,
+      flexDirection: 'row',
+      gap: 10,
+      marginBottom: spacing.xs,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.sm,
+    },
+    text: { flex: 1 },
+  };
+}

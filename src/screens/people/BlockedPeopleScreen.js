@@ -1,0 +1,24 @@
+import { PeopleScreenLayout } from './PeopleScreenLayout';
+import { RelationList } from './RelationList';
+import { Banner } from '../../components/Banner';
+import { selectBlockedIds } from '../../store/relations';
+
+const EMPTY_STATE = {
+  icon: 'shield-checkmark-outline',
+  title: 'You haven’t blocked anyone.',
+  accent: 'anyone.',
+  message: 'To block someone, open the menu on their profile.',
+};
+
+export function BlockedPeopleScreen() {
+  return (
+    <PeopleScreenLayout
+      title="Blocked people"
+      control={
+        <Banner message="Blocked people can’t follow you, see your saves or message you. They aren’t told." />
+      }
+    >
+      <RelationList selectUserIds={selectBlockedIds} emptyState={EMPTY_STATE} />
+    </PeopleScreenLayout>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { memo, useCallback } from 'react';
+
+import { RelationButton } from './RelationButton';
+import { Handle } from '../../components/Handle';
+import { MediaRow } from '../../components/MediaRow';
+import { PersonAvatar } from '../../components/people/PersonAvatar';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { SPACING } from '../../theme/metrics';
+
+const PersonRow = memo(function PersonRow({ person }) {
+  const navigation = useNavigation();
+
+  return (
+    <MediaRow
+      leading={<PersonAvatar person={person} size={48} />}
+      title={person.displayName}
+      meta={<Handle handle={person.handle} />}
+      label={`${person.displayName}, @${person.handle}`}
+      trailing={<RelationButton person={person} isInRow />}
+      onPress={() => navigation.navigate('PersonProfile', { userId: person.id })}
+    />
+  );
+});
+
+/** Profiles that open PersonProfile, each with its Follow, Unfollow or Unblock button. */
+export function PersonList({ people, ...listProps }) {
+  const paddingBottom = useBottomPadding() + useKeyboardHeight();
+  const renderRow = useCallback(({ item }) => <PersonRow person={item} />, []);
+
+  return (
+    <FlashList
+      data={people}
+      keyExtractor={(person) => person.id}
+      renderItem={renderRow}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom, paddingHorizontal: SPACING.screen }}
+      {...listProps}
+    />
+  );
+}

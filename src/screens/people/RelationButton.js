@@ -1,0 +1,73 @@
+import { Button } from '../../components/Button';
+import { useAccount, useTables } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import {
+  followPerson,
+  selectFolloweeIds,
+  selectRelation,
+  unblockPerson,
+  unfollowPerson,
+} from '../../store/relations';
+
+const BUTTON_PROPS = {
+  none: { label: 'Follow', icon: 'add', variant: 'primary' },
+  following: { label: 'Unfollow', icon: 'checkmark', variant: 'secondary' },
+  blocked: { label: 'Unblock', icon: 'ban-outline', variant: 'secondary' },
+};
+
+/** The first follow is when notifications gain a use, so the system prompt comes then. */
+async function followAndRequestNotifications(account, person) {
+  const { notifications } = account.device;
+  const isFirstFollow = selectFolloweeIds(account.database.getTables()).size === 0;
+  await followPerson(account, person);
+  if (isFirstFollow && (await notifications.getPermission()) === 'askable') {
+    await notifications.requestPermission();
+  }
+}
+
+/** Follow, Unfollow or Unblock. The last two ask first, so a double tap cannot undo itself. */
+export function RelationButton({ person, isInRow = false }) {
+  const account = useAccount();
+  const requestConfirmation = useConfirm();
+  const relation = useTables((tables) => selectRelation(tables, person.id));
+
+  async function confirmUnfollow() {
+    const answer = await requestConfirmation({
+      title: `Unfollow @${person.handle}?`,
+      message: 'Their saves, places and notes leave your circle. What you saved from them stays.',
+      confirmLabel: 'Unfollow',
+    });
+    if (answer === 'confirm') await unfollowPerson(account, person.id);
+  }
+
+  async function confirmUnblock() {
+    const answer = await requestConfirmation({
+      title: `Unblock @${person.handle}?`,
+      message: 'They’ll be able to follow you and message you again.',
+      confirmLabel: 'Unblock',
+    });
+    if (answer === 'confirm') await unblockPerson(account, person.id);
+  }
+
+  const actionsByRelation = {
+    none: () => followAndRequestNotifications(account, person),
+    following: confirmUnfollow,
+    blocked: confirmUnblock,
+  };
+  const [changeRelation] = useAction(actionsByRelation[relation]);
+
+  if (relation === 'self') return null;
+  const { label, icon, variant } = BUTTON_PROPS[relation];
+  return isInRow ? (
+    <Button
+      label={label}
+      aria-label={`${label} @${person.handle}`}
+      variant={variant}
+      size="small"
+      onPress={changeRelation}
+    />
+  ) : (
+    <Button label={label} icon={icon} variant={variant} onPress={changeRelation} />
+  );
+}

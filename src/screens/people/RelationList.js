@@ -1,0 +1,42 @@
+import { useEffect, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PersonList } from './PersonList';
+import { EmptyState } from '../../components/EmptyState';
+import { PendingPullState } from '../../components/people/PendingPullState';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl';
+import { useAccount, useTables } from '../../hooks/useAccount';
+import { listPeople } from '../../store/people';
+import { hasPulledRelations } from '../../store/relations';
+
+/** The people whose ids `selectUserIds` returns. `emptyState` holds EmptyState props. */
+export function RelationList({ selectUserIds, emptyState }) {
+  const { relations } = useAccount().sync.workers;
+  const userIds = useTables(selectUserIds);
+  const peopleTable = useTables((tables) => tables.people);
+  const isEmpty = useTables(hasPulledRelations) && userIds.size === 0;
+  const people = useMemo(() => listPeople(peopleTable, userIds), [peopleTable, userIds]);
+
+  // Relations have no listener, so a follower may have arrived since the last sync.
+  useEffect(() => {
+    relations.requestRun();
+  }, [relations]);
+
+  return (
+    <PersonList
+      people={people}
+      refreshControl={<SyncRefreshControl />}
+      ListEmptyComponent={
+        isEmpty ? (
+          <EmptyState {...emptyState} style={styles.emptyState} />
+        ) : (
+          <PendingPullState subject="This list" />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyState: { paddingBottom: 0, paddingTop: 72 },
+});

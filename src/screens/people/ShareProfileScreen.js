@@ -1,0 +1,87 @@
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Handle } from '../../components/Handle';
+import { PersonAvatar } from '../../components/people/PersonAvatar';
+import { ScreenIntro } from '../../components/ScreenIntro';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { TopBar } from '../../components/TopBar';
+import { buildProfileUrl } from '../../domain/deepLinks';
+import { useAccount, useRow } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useToast } from '../../hooks/useToast';
+import { LIGHT_COLORS } from '../../theme/colors';
+import { useStyles } from '../../theme/useStyles';
+
+const QR_CODE_SIZE = 176;
+
+export function ShareProfileScreen() {
+  const styles = useStyles(createStyles);
+  const { device, userId } = useAccount();
+  const showToast = useToast();
+  const profile = useRow('profile', userId);
+  const profileUrl = buildProfileUrl(profile.handle);
+
+  const [shareLink] = useAction(() =>
+    device.shares.shareText(`I’m @${profile.handle} on Findling: ${profileUrl}`),
+  );
+  const [copyLink] = useAction(async () => {
+    await device.clipboard.writeText(profileUrl);
+    showToast({ message: 'Link copied' });
+  });
+
+  return (
+    <ScrollScreen
+      header={<TopBar />}
+      footer={
+        <View style={styles.actions}>
+          <Button label="Copy link" variant="secondary" onPress={copyLink} style={styles.action} />
+          <Button label="Share" icon="share-outline" onPress={shareLink} style={styles.action} />
+        </View>
+      }
+      contentStyle={styles.content}
+    >
+      <ScreenIntro title="Share your profile." accent="profile.">
+        The code and the link open your profile on any phone that has Findling.
+      </ScreenIntro>
+      <Card style={styles.card}>
+        <View style={styles.identity}>
+          <PersonAvatar person={profile} size={44} />
+          <View style={styles.names}>
+            <AppText variant="title" numberOfLines={2}>
+              {profile.displayName}
+            </AppText>
+            <Handle handle={profile.handle} variant="label" />
+          </View>
+        </View>
+        <View accessible role="img" aria-label={`QR code for ${profileUrl}`} style={styles.code}>
+          <QRCode
+            value={profileUrl}
+            size={QR_CODE_SIZE}
+            color={LIGHT_COLORS.text}
+            backgroundColor={LIGHT_COLORS.background}
+          />
+        </View>
+        <AppText selectable variant="caption" tone="secondary" isCentered>
+          {profileUrl}
+        </AppText>
+      </Card>
+    </ScrollScreen>
+  );
+}
+
+function createStyles({ radii, spacing }) {
+  return {
+    content: { gap: spacing.xl, paddingTop: spacing.sm },
+    card: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
+    identity: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, maxWidth: '100%' },
+    names: { flexShrink: 1, gap: spacing.xxs },
+    // Scanners need dark modules inside a light margin, in both themes.
+    code: { backgroundColor: LIGHT_COLORS.background, borderRadius: radii.card, padding: 28 },
+    actions: { flexDirection: 'row', gap: spacing.sm },
+    action: { flex: 1 },
+  };
+}
