@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
+import { quoteTitle } from './collectionText';
 import { UserFacingError } from './errors';
+import { formatCount } from './formatCount';
 import { createRow, editRow } from './rows';
 import { parseFields } from './validation';
 import { COLLECTION_MAX_ENTRIES } from '../../functions/shared/limits';
@@ -11,6 +13,19 @@ const COLLECTION_SCHEMAS = {
   description: v.nullable(descriptionSchema),
   visibility: v.picklist(['private', 'followers']),
 };
+
+const LIMIT_TEXT = `A collection holds up to ${COLLECTION_MAX_ENTRIES} saves.`;
+
+export const collectionFormSchema = v.object(COLLECTION_SCHEMAS);
+
+export function isVisibleToFollowers(collection) {
+  return collection.visibility === 'followers';
+}
+
+/** True when followers can see the collection, but not its entry `item`. */
+export function isHiddenEntry(collection, item) {
+  return isVisibleToFollowers(collection) && item.isPrivate;
+}
 
 /** Returns a new, empty collection. `fields` needs `id`, `ownerId` and `title`. */
 export function createCollection(fields) {
@@ -43,20 +58,39 @@ function replaceEntries(collection, itemIds) {
   return { ...editedCollection, editedItemIds: [...editedItemIds] };
 }
 
-function describeEntryLimit({ title, itemIds }) {
-  const freeCount = COLLECTION_MAX_ENTRIES - itemIds.length;
+/** Throws a UserFacingError if `addedCount` more entries would exceed COLLECTION_MAX_ENTRIES. */
+export function assertCapacity({ title, itemIds }, addedCount) {
+  const freeCount = Math.max(COLLECTION_MAX_ENTRIES - itemIds.length, 0);
+  if (addedCount <= freeCount) return;
+
   const capacityText = freeCount > 0 ? `has room for ${freeCount} more` : 'is full';
-  return `“${title}” ${capacityText}. A collection holds up to ${COLLECTION_MAX_ENTRIES} saves.`;
+  throw new UserFacingError(`${quoteTitle(title)} ${capacityText}. ${LIMIT_TEXT}`);
+}
+
+/**
+ * Returns the instruction for a collection above COLLECTION_MAX_ENTRIES, or null. A merge keeps the
+ * additions of both phones, and the server refuses the result until the user removes the excess.
+ */
+export function describeExcessEntries({ itemIds }) {
+  const excessCount = itemIds.length - COLLECTION_MAX_ENTRIES;
+  if (excessCount <= 0) return null;
+  return `${LIMIT_TEXT} Remove ${formatCount(excessCount, 'save')} and it will sync again.`;
+}
+
+/** Returns the distinct `itemIds` that are not entries of the collection. */
+export function listNewEntryIds(collection, itemIds) {
+  const memberIds = new Set(collection.itemIds);
+  return [...new Set(itemIds)].filter((itemId) => !memberIds.has(itemId));
 }
 
 /** Appends the items that are not yet in the collection. Adds none if they exceed the limit. */
-export function addEntries(collection, addedItemIds) {
-  const itemIds = [...new Set([...collection.itemIds, ...addedItemIds])];
-  if (itemIds.length === collection.itemIds.length) return collection;
-  if (itemIds.length > COLLECTION_MAX_ENTRIES) {
-    throw new UserFacingError(describeEntryLimit(collection));
-  }
-  return editRow(replaceEntries(collection, itemIds), { lastAddedItemId: itemIds.at(-1) });
+export function addEntries(collection, itemIds) {
+  const addedIds = listNewEntryIds(collection, itemIds);
+  if (addedIds.length === 0) return collection;
+
+  assertCapacity(collection, addedIds.length);
+  const editedCollection = replaceEntries(collection, [...collection.itemIds, ...addedIds]);
+  return editRow(editedCollection, { lastAddedItemId: addedIds.at(-1) });
 }
 
 export function removeEntries(collection, removedIdSet) {
@@ -66,12 +100,14 @@ export function removeEntries(collection, removedIdSet) {
   );
 }
 
-/** Reinserts each of `restoredIdSet` at its index in `previousItemIds`, while there is room. */
+/** Reinserts each of `restoredIdSet` at its index in `previousItemIds`, up to the capacity. */
 export function restoreEntries(collection, { previousItemIds, restoredIdSet }) {
+  // A collection that a merge left above the limit may return to that length.
+  const capacity = Math.max(COLLECTION_MAX_ENTRIES, previousItemIds.length);
   const itemIds = [...collection.itemIds];
   previousItemIds.forEach((itemId, index) => {
     const isMissing = restoredIdSet.has(itemId) && !itemIds.includes(itemId);
-    if (isMissing && itemIds.length < COLLECTION_MAX_ENTRIES) itemIds.splice(index, 0, itemId);
+    if (isMissing && itemIds.length < capacity) itemIds.splice(index, 0, itemId);
   });
   return replaceEntries(collection, itemIds);
 }

@@ -1,0 +1,19 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useForm } from 'react-hook-form';
+
+import { collectionFormSchema } from '../../domain/collections';
+
+const resolver = valibotResolver(collectionFormSchema);
+
+/** Returns the react-hook-form of `collection`, or of a new collection when it is undefined. */
+export function useCollectionForm(collection) {
+  return useForm({
+    resolver,
+    mode: 'onChange',
+    defaultValues: {
+      title: collection?.title ?? '',
+      description: collection?.description ?? '',
+      visibility: collection?.visibility ?? 'private',
+    },
+  });
+}

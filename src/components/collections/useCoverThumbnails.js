@@ -1,0 +1,9 @@
+import { useDevice } from '../../hooks/useRuntime';
+import { COVER_CELL_COUNT } from '../CollectionCover';
+import { getThumbnail } from '../items/useThumbnail';
+
+/** Returns the `items` prop of a CollectionCover. */
+export function useCoverThumbnails(items) {
+  const device = useDevice();
+  return items.slice(0, COVER_CELL_COUNT).map((item) => getThumbnail(device, item));
+}

@@ -1,0 +1,86 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { memo, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { CollectionListCard } from '../../components/collections/CollectionListCard';
+import { EmptyState } from '../../components/EmptyState';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import { useTables } from '../../hooks/useAccount';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { listLiveRows } from '../../store/selectors';
+import { SPACING } from '../../theme/metrics';
+
+// The default scroll anchoring would leave a new collection above the viewport.
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+/** The body of Library's second segment. */
+export function CollectionList() {
+  const listRef = useRef(null);
+  const collections = useTables((tables) => listLiveRows(tables.collections));
+  useScrollToTop(listRef);
+
+  if (collections.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={[styles.content, styles.emptyContent]}>
+        <NoCollections />
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      ref={listRef}
+      data={collections}
+      keyExtractor={(collection) => collection.id}
+      renderItem={({ item }) => <OwnCollectionCard collection={item} />}
+      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const OwnCollectionCard = memo(function OwnCollectionCard({ collection }) {
+  const navigation = useNavigation();
+  const itemTable = useTables((tables) => tables.items);
+
+  return (
+    <CollectionListCard
+      collection={collection}
+      itemTable={itemTable}
+      onPress={() => navigation.navigate('CollectionDetail', { collectionId: collection.id })}
+      style={styles.card}
+    />
+  );
+});
+
+function NoCollections() {
+  const navigation = useNavigation();
+  const { isRestoring, isOffline } = useSyncStatus();
+
+  if (isRestoring && !isOffline) return <SkeletonRows />;
+  return (
+    <EmptyState
+      icon="albums-outline"
+      stampText="Findling · Things that belong together"
+      title="Start a collection."
+      accent="collection."
+      message={
+        isRestoring
+          ? 'Collections you made before will appear when you’re back online.'
+          : 'A trip, a mood, a year of reading. Mix places, films, books and songs, for yourself or for your followers.'
+      }
+      action={{
+        label: 'Create a collection',
+        icon: 'add',
+        variant: 'primary',
+        onPress: () => navigation.navigate('EditCollection', {}),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.screen, paddingTop: SPACING.xs },
+  emptyContent: { flexGrow: 1 },
+  card: { marginBottom: 14 },
+});

@@ -1,0 +1,33 @@
+import { describePrivateItems, formatCollectionShareText } from '../../domain/collectionText';
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useDevice } from '../../hooks/useRuntime';
+
+/** Returns a function that shares the collection as text, and asks first if any item is private. */
+export function useShareCollection(collection, items) {
+  const { shares } = useDevice();
+  const requestConfirmation = useConfirm();
+
+  /** Resolves to null when the user cancels. */
+  async function selectSharedItems() {
+    const privateItems = items.filter((item) => item.isPrivate);
+    if (privateItems.length === 0) return items;
+
+    const otherItems = items.filter((item) => !item.isPrivate);
+    const choice = await requestConfirmation({
+      title: 'Include private saves?',
+      message: `${describePrivateItems(privateItems)}. The text lists each save’s title, address and link.`,
+      confirmLabel: 'Include private saves',
+      secondaryLabel: otherItems.length > 0 ? 'Share only the others' : undefined,
+    });
+    if (choice === null) return null;
+    return choice === 'confirm' ? items : otherItems;
+  }
+
+  const [shareCollection] = useAction(async () => {
+    const sharedItems = await selectSharedItems();
+    if (sharedItems) await shares.shareText(formatCollectionShareText(collection, sharedItems));
+  });
+
+  return shareCollection;
+}
