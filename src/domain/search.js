@@ -8,19 +8,16 @@ const TITLE_TERMINATOR = '\f';
 const searchKeysByRow = new WeakMap();
 
 function createSearchKey({ title, comment, description, address, url }) {
-  // parseWebUrl would double the time of the first search.
+  // The regular expressions of parseWebUrl are too slow to run on every row.
   const host = url ? url.split('/', 3)[2].replace('www.', '') : '';
   return foldText(
     `${title}${TITLE_TERMINATOR}${comment ?? description ?? ''} ${address ?? ''} ${host}`,
   );
 }
 
-function getSearchKey(row) {
-  let searchKey = searchKeysByRow.get(row);
-  if (searchKey === undefined) {
-    searchKey = createSearchKey(row);
-    searchKeysByRow.set(row, searchKey);
-  }
+function cacheSearchKey(row) {
+  const searchKey = createSearchKey(row);
+  searchKeysByRow.set(row, searchKey);
   return searchKey;
 }
 
@@ -50,7 +47,7 @@ export function searchRows(rows, query) {
   const titleMatches = [];
   const otherMatches = [];
   for (const row of rows) {
-    const searchKey = getSearchKey(row);
+    const searchKey = searchKeysByRow.get(row) ?? cacheSearchKey(row);
     const lastWordIndex = findLastWordIndex(searchKey, words);
     if (lastWordIndex === -1) continue;
     if (lastWordIndex < searchKey.indexOf(TITLE_TERMINATOR)) titleMatches.push(row);

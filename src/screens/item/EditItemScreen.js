@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { ItemGoneScreen } from './ItemGoneScreen';
+import { ItemPhotoField } from './ItemPhotoField';
+import { useItem } from './useItem';
+import { useItemForm } from './useItemForm';
+import { isPlaceKind } from '../../../functions/shared/kinds';
+import {
+  ADDRESS_MAX_LENGTH,
+  COMMENT_MAX_LENGTH,
+  TITLE_MAX_LENGTH,
+} from '../../../functions/shared/limits';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
+import { FormScreen } from '../../components/FormScreen';
+import { PrivacySwitch } from '../../components/items/PrivacySwitch';
+import { KindPicker } from '../../components/KindPicker';
+import { TopBar } from '../../components/TopBar';
+import { SPACING } from '../../theme/metrics';
+
+// Long text wraps, but the return key adds no line break.
+const WRAPPING_LINE_PROPS = {
+  multiline: true,
+  submitBehavior: 'blurAndSubmit',
+  enterKeyHint: 'done',
+};
+
+export function EditItemScreen({ route }) {
+  const item = useItem(route.params.itemId);
+  // The form outlives a deletion on another phone, so that the typed text can still be copied.
+  const [initialItem] = useState(item);
+
+  return initialItem ? <ItemForm item={initialItem} isDeleted={!item} /> : <ItemGoneScreen />;
+}
+
+function ItemForm({ item, isDeleted }) {
+  const { control, dirtyFields, submitForm, isSaving } = useItemForm(item);
+  const kind = useWatch({ control, name: 'kind' });
+  const hasAddressField = Boolean(isPlaceKind(kind) || item.address || dirtyFields.address);
+
+  const footer = isDeleted ? (
+    <Banner
+      tone="danger"
+      message="This save was deleted on another phone, so it can’t be edited."
+    />
+  ) : (
+    <Button label="Save changes" isLoading={isSaving} onPress={submitForm} />
+  );
+
+  return (
+    <FormScreen
+      header={<TopBar leading="close" title="Edit save" />}
+      footer={footer}
+      contentStyle={styles.form}
+    >
+      <Controller
+        control={control}
+        name="photoUri"
+        render={({ field }) => (
+          <ItemPhotoField
+            itemId={item.id}
+            kind={kind}
+            imageUri={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormField
+        {...WRAPPING_LINE_PROPS}
+        control={control}
+        name="title"
+        label="Title"
+        variant="section"
+        maxLength={TITLE_MAX_LENGTH}
+      />
+      <View style={styles.kindField}>
+        <AppText variant="label">Kind</AppText>
+        <Controller
+          control={control}
+          name="kind"
+          render={({ field }) => <KindPicker value={field.value} onChange={field.onChange} />}
+        />
+      </View>
+      <FormField
+        control={control}
+        name="url"
+        label="Link"
+        aria-label="Link address"
+        placeholder="https://"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      {hasAddressField && (
+        <FormField
+          {...WRAPPING_LINE_PROPS}
+          control={control}
+          name="address"
+          label="Address"
+          placeholder="Street and town"
+          maxLength={ADDRESS_MAX_LENGTH}
+        />
+      )}
+      <FormField
+        control={control}
+        name="comment"
+        label="Comment"
+        placeholder="Why this one?"
+        multiline
+        maxLength={COMMENT_MAX_LENGTH}
+      />
+      <Controller
+        control={control}
+        name="isPrivate"
+        render={({ field }) => <PrivacySwitch isPrivate={field.value} onChange={field.onChange} />}
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: SPACING.xl, paddingTop: SPACING.sm },
+  kindField: { gap: SPACING.xs },
+});

@@ -1,0 +1,68 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import * as v from 'valibot';
+
+import {
+  addressSchema,
+  commentSchema,
+  optionalWebUrlSchema,
+  titleSchema,
+} from '../../../functions/shared/schemas';
+import { getImageUri } from '../../components/items/useThumbnail';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useGoBack } from '../../hooks/useGoBack';
+import { updateItemWithPhoto } from '../../store/items';
+
+const resolver = valibotResolver(
+  v.looseObject({
+    title: titleSchema,
+    url: optionalWebUrlSchema,
+    comment: commentSchema,
+    address: addressSchema,
+  }),
+);
+
+function getFormValues(device, item) {
+  return {
+    title: item.title,
+    kind: item.kind,
+    url: item.url ?? '',
+    comment: item.comment ?? '',
+    address: item.address ?? '',
+    isPrivate: item.isPrivate,
+    photoUri: getImageUri(device, item),
+  };
+}
+
+/**
+ * The form of Edit item. It saves only the fields that the user changed, so that link metadata or
+ * another phone's edit arriving while it is open is kept.
+ */
+export function useItemForm(item) {
+  const account = useAccount();
+  const goBack = useGoBack();
+  const [defaultValues] = useState(() => getFormValues(account.device, item));
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues,
+    resolver,
+    mode: 'onChange',
+  });
+  const { dirtyFields, isDirty } = formState;
+  const allowLeaving = useDiscardGuard(isDirty);
+
+  async function saveChanges(values) {
+    const changes = Object.fromEntries(
+      Object.entries(values).filter(([name]) => dirtyFields[name]),
+    );
+    await updateItemWithPhoto(account, item.id, changes);
+    allowLeaving();
+    goBack();
+  }
+
+  const [submitForm, isSaving] = useAction(() => handleSubmit(saveChanges)());
+
+  return { control, dirtyFields, submitForm, isSaving };
+}

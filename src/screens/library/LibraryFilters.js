@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+
+import { LIBRARY_KINDS } from '../../../functions/shared/kinds';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { IconButton } from '../../components/IconButton';
+import { SearchField } from '../../components/SearchField';
+import { hasSearchQuery } from '../../domain/library';
+import { useAction } from '../../hooks/useAction';
+import { usePreference } from '../../hooks/usePreference';
+import { KIND_LABELS } from '../../theme/kinds';
+import { useStyles } from '../../theme/useStyles';
+
+/** The search field, the layout button and the chips. `onChange` receives the changed fields. */
+export function LibraryFilters({ filter, onChange }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.filters}>
+      <View style={styles.searchRow}>
+        <SearchField
+          label="Search your saves"
+          value={filter.query}
+          onChangeText={(query) => onChange({ query })}
+          style={styles.searchField}
+        />
+        {!hasSearchQuery(filter) && <LayoutButton />}
+      </View>
+      <ChipRow label="Filters">
+        {[null, ...LIBRARY_KINDS].map((kind) => (
+          <Chip
+            key={kind}
+            role="radio"
+            label={kind ? KIND_LABELS[kind] : 'All'}
+            isSelected={kind === filter.kind}
+            onPress={() => onChange({ kind })}
+          />
+        ))}
+        <View style={styles.separator} />
+        <Chip
+          role="checkbox"
+          label="Not yet"
+          accessibilityHint="Shows only what you haven’t watched, read or listened to"
+          isSelected={filter.isNotDoneOnly}
+          onPress={() => onChange({ isNotDoneOnly: !filter.isNotDoneOnly })}
+        />
+      </ChipRow>
+    </View>
+  );
+}
+
+function LayoutButton() {
+  const [layout, setLayout] = usePreference('libraryLayout');
+  const nextLayout = layout === 'grid' ? 'list' : 'grid';
+  const [switchLayout] = useAction(() => setLayout(nextLayout));
+
+  return (
+    <IconButton
+      icon={`${nextLayout}-outline`}
+      label={`Show as ${nextLayout}`}
+      onPress={switchLayout}
+    />
+  );
+}
+
+function createStyles({ colors, sizes, spacing }) {
+  return {
+    filters: { gap: 7, paddingHorizontal: spacing.screen },
+    searchRow: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
+    searchField: { flex: 1 },
+    separator: { backgroundColor: colors.borderStrong, height: spacing.lg, width: sizes.hairline },
+  };
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { SyncStatusPill } from '../../components/items/SyncStatusPill';
+import { TabHeader } from '../../components/TabHeader';
+import { formatCount } from '../../domain/formatCount';
+import { useTables } from '../../hooks/useAccount';
+import { selectLibraryItems } from '../../store/library';
+import { listLiveRows } from '../../store/selectors';
+
+const TITLE_PROPS = { title: 'Your library.', accent: 'library.' };
+
+export function SavesHeader() {
+  const saveCount = useTables((tables) => selectLibraryItems(tables).saves.length);
+
+  return (
+    <TabHeader
+      {...TITLE_PROPS}
+      label={formatCount(saveCount, 'save')}
+      labelTrailing={<SyncStatusPill />}
+    />
+  );
+}
+
+export function CollectionsHeader() {
+  const navigation = useNavigation();
+  const collectionCount = useTables((tables) => listLiveRows(tables.collections).length);
+
+  return (
+    <TabHeader
+      {...TITLE_PROPS}
+      label={formatCount(collectionCount, 'collection')}
+      trailing={
+        <Button
+          variant="secondary"
+          size="small"
+          icon="add"
+          label="New"
+          aria-label="New collection"
+          onPress={() => navigation.navigate('EditCollection', {})}
+        />
+      }
+    />
+  );
+}
+
+export function SelectionHeader({ selectedCount, onCancel }) {
+  return (
+    <TabHeader
+      label="Tap saves to select more"
+      title={`${selectedCount} selected.`}
+      accent="selected."
+      trailing={<IconButton icon="close" label="Cancel selection" onPress={onCancel} />}
+    />
+  );
+}

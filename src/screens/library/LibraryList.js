@@ -1,0 +1,102 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { LibraryItem } from './LibraryItem';
+import { LibraryNotices } from './LibraryNotices';
+import { SectionHeading } from './SectionHeading';
+import { CollectionRow } from '../../components/collections/CollectionRow';
+import { useSelectedIds } from '../../components/items/useSelectedIds';
+import { flattenSections, getEntryType, hasSearchQuery } from '../../domain/library';
+import { usePreference } from '../../hooks/usePreference';
+import { SPACING } from '../../theme/metrics';
+
+const GRID_COLUMN_COUNT = 2;
+const CELL_PADDING = SPACING.md / 2;
+// By default the list holds its rows in place, which would leave a new save above the viewport.
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+/** The sections that match `filter`. Search results are always rows, which show what matched. */
+export function LibraryList({ sections, filter, selection }) {
+  const navigation = useNavigation();
+  const listRef = useRef(null);
+  const [layout] = usePreference('libraryLayout');
+  const { selectedIdSet: expandedNames, toggleId: toggleSection } = useSelectedIds();
+  const isGrid = layout === 'grid' && !hasSearchQuery(filter);
+  const hasHeadings = hasSearchQuery(filter) || filter.isNotDoneOnly;
+  const entries = useMemo(
+    () => (hasHeadings ? flattenSections(sections, expandedNames) : sections[0].rows),
+    [expandedNames, hasHeadings, sections],
+  );
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
+
+  function openCollection(collectionId) {
+    Keyboard.dismiss();
+    navigation.navigate('CollectionDetail', { collectionId });
+  }
+
+  function renderEntry(entry) {
+    switch (getEntryType(entry)) {
+      case 'heading':
+        return (
+          <SectionHeading
+            heading={entry}
+            isNotDoneOnly={filter.isNotDoneOnly}
+            onToggle={toggleSection}
+          />
+        );
+      case 'collection':
+        return <CollectionRow collection={entry} onPress={() => openCollection(entry.id)} />;
+      default:
+        return (
+          <LibraryItem
+            item={entry}
+            isTile={isGrid}
+            isSelected={selection.isActive ? selection.selectedIdSet.has(entry.id) : undefined}
+            onToggle={selection.toggleItem}
+          />
+        );
+    }
+  }
+
+  return (
+    <FlashList
+      key={isGrid ? 'grid' : 'list'}
+      ref={listRef}
+      data={entries}
+      numColumns={isGrid ? GRID_COLUMN_COUNT : 1}
+      keyExtractor={getEntryKey}
+      getItemType={getEntryType}
+      overrideItemLayout={isGrid ? setColumnSpan : undefined}
+      renderItem={({ item: entry }) => <View style={styles.cell}>{renderEntry(entry)}</View>}
+      ListHeaderComponent={LibraryNotices}
+      ListHeaderComponentStyle={styles.cell}
+      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function getEntryKey(entry) {
+  return entry.id;
+}
+
+function setColumnSpan(cellLayout, entry) {
+  cellLayout.span = entry.isHeading ? GRID_COLUMN_COUNT : 1;
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingBottom: SPACING.xl,
+    paddingHorizontal: SPACING.screen - CELL_PADDING,
+    paddingTop: SPACING.xs,
+  },
+  cell: { paddingHorizontal: CELL_PADDING },
+});
