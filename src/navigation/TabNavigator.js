@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 
 import { TabBar } from '../components/TabBar';
+import { useHasUnreadConversations } from '../hooks/useHasUnreadConversations';
 import { CircleScreen } from '../screens/circle/CircleScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { MapScreen } from '../screens/map/MapScreen';
@@ -11,6 +12,7 @@ import { QuickSaveSheet } from '../screens/quickSave/QuickSaveSheet';
 const Tabs = createBottomTabNavigator();
 
 export function TabNavigator() {
+  const hasUnreadConversations = useHasUnreadConversations();
   const [isQuickSaveOpen, setIsQuickSaveOpen] = useState(false);
 
   return (
@@ -21,7 +23,11 @@ export function TabNavigator() {
       >
         <Tabs.Screen name="Library" component={LibraryScreen} />
         <Tabs.Screen name="Map" component={MapScreen} />
-        <Tabs.Screen name="Circle" component={CircleScreen} />
+        <Tabs.Screen
+          name="Circle"
+          component={CircleScreen}
+          options={{ tabBarBadge: hasUnreadConversations ? 'unread' : undefined }}
+        />
         <Tabs.Screen name="Profile" component={ProfileScreen} />
       </Tabs.Navigator>
       <QuickSaveSheet isOpen={isQuickSaveOpen} onClose={() => setIsQuickSaveOpen(false)} />

@@ -15,7 +15,7 @@ function deleteUnreferencedPhotos(photos, changes) {
 }
 
 /** Loads one user's data from the phone and starts syncing it. Every action takes the result. */
-export async function openAccount({ userId, email, backend, device }) {
+export async function openAccount({ userId, email, backend, device, deviceDatabase }) {
   const database = createDatabase({
     storage: device.storage,
     scope: userId,
@@ -24,7 +24,7 @@ export async function openAccount({ userId, email, backend, device }) {
   await recoverCorruptShards(database, await database.load());
   database.subscribeToChanges((changes) => deleteUnreferencedPhotos(device.photos, changes));
 
-  const sync = createSyncEngine({ userId, database, backend, device });
+  const sync = createSyncEngine({ userId, database, deviceDatabase, backend, device });
   sync.start();
   return { userId, email, database, sync, backend, device };
 }

@@ -23,7 +23,7 @@ export function createSession({ backend, device, deviceDatabase }) {
 
   async function openSession(record) {
     await closeSession();
-    store.setState({ account: await openAccount({ ...record, backend, device }) });
+    store.setState({ account: await openAccount({ ...record, backend, device, deviceDatabase }) });
   }
 
   async function eraseLocalData(userId) {

@@ -1,4 +1,5 @@
 // How the rows of each table are sent, and how the phone records that they arrived.
+import { BackendError } from '../domain/errors';
 import { mergeRows } from '../domain/mergeRows';
 import { omitLocalFields } from '../domain/rows';
 import { putPushedRows } from '../store/remoteRows';
@@ -35,6 +36,8 @@ async function pushRelation({ backend, connection, database }, tableName, [row])
 
 async function pushMessage({ backend, connection, database }, tableName, [message]) {
   const conversation = database.getTables().conversations.get(message.conversationId);
+  // After a corrupt shard the row may be missing. A refusal holds back this message alone.
+  if (!conversation) throw new BackendError('refused');
 
   await connection.trackRequest(backend.createMessage({ conversation, message }));
   await acknowledgeRow(database, tableName, message);

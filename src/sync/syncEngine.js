@@ -4,13 +4,14 @@ import { createScheduler } from './scheduler';
 import { createWorkers } from './workers';
 
 /** Runs one account's workers whenever the phone is connected and Auth's user is `userId`. */
-export function createSyncEngine({ userId, database, backend, device }) {
+export function createSyncEngine({ userId, database, deviceDatabase, backend, device }) {
   const scheduler = createScheduler();
   const connection = createConnection(scheduler);
   const pendingQueue = createPendingQueue({ database, scheduler });
   const workers = createWorkers({
     userId,
     database,
+    deviceDatabase,
     backend,
     device,
     scheduler,
@@ -25,6 +26,8 @@ export function createSyncEngine({ userId, database, backend, device }) {
   async function syncNow() {
     await Promise.all(Object.values(workers).map((worker) => worker.requestRun()));
     await scheduler.waitUntilIdle();
+    // A background task may be suspended before the delay that groups notifications has passed.
+    await workers.notifications.requestRun();
   }
 
   function updateListeners() {

@@ -1,5 +1,7 @@
 import { createCircleWorkers } from './circle/circleWorkers';
+import { createConversationWorkers } from './conversations/conversationWorkers';
 import { createLinkWorker } from './linkWorker';
+import { createNotificationWorker } from './notifications/notificationWorker';
 import { createPhotoWorker } from './photoWorker';
 import { createProfileWorker } from './profileWorker';
 import { createPullWorker } from './pullWorker';
@@ -10,6 +12,7 @@ import { createPushWorker } from './pushWorker';
  * which keeps it so while the app is in the foreground and returns a function that stops.
  */
 export function createWorkers(context) {
+  const conversationWorkers = createConversationWorkers(context);
   return {
     push: createPushWorker(context),
     photos: createPhotoWorker(context),
@@ -19,5 +22,7 @@ export function createWorkers(context) {
     collections: createPullWorker(context, 'collections'),
     notes: createPullWorker(context, 'notes'),
     ...createCircleWorkers(context),
+    ...conversationWorkers,
+    notifications: createNotificationWorker(context, conversationWorkers),
   };
 }
