@@ -1,6 +1,10 @@
 // A conversation row has two local fields, both server times: the user has seen every message up to
 // `readUntil`, and needs no notification for any up to `notifiedUntil`.
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
 import { joinIds } from '../../functions/shared/documentIds';
+
+const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
 
 /** Returns a conversation that exists only on this phone until its first message is pushed. */
 export function createConversation({ note, replierId }) {
@@ -23,6 +27,17 @@ export function getOtherMemberId({ noteAuthorId, replierId }, userId) {
 /** Returns the server's time, or the phone's until the server's copy has been pulled. */
 export function getMessageTime(message) {
   return message.serverCreatedAt ?? message.createdAt;
+}
+
+/** Returns "14:05" or "2:05 PM", as the phone's locale writes it. */
+export function formatMessageTime(message) {
+  return timeFormat.format(getMessageTime(message));
+}
+
+/** An unsent message from an earlier day sorts last, and stays under the later day's heading. */
+export function isFirstOfDay(message, previousMessage) {
+  if (!previousMessage) return true;
+  return differenceInCalendarDays(getMessageTime(message), getMessageTime(previousMessage)) > 0;
 }
 
 function getDeliveryRank({ serverCreatedAt, syncState }) {

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppearanceRow } from './AppearanceRow';
+import { NotificationsRow } from './NotificationsRow';
 import { SyncStatusCard } from './SyncStatusCard';
 import { Avatar } from '../../components/Avatar';
 import { Handle } from '../../components/Handle';
@@ -56,7 +57,7 @@ export function ProfileScreen({ navigation }) {
           {renderLink('BlockedPeople', 'ban-outline', 'Blocked people')}
         </ListGroup>
         <ListGroup title="App">
-          {renderLink('NotificationSettings', 'notifications-outline', 'Notifications')}
+          <NotificationsRow onPress={() => navigation.navigate('NotificationSettings')} />
           <AppearanceRow />
           {renderLink('Transfer', 'swap-vertical-outline', 'Import and export')}
           {renderLink('About', 'information-circle-outline', 'About, terms and privacy')}

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+
+import { usePendingCondition } from './usePendingCondition';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { discardFailedRow, retryFailedRow } from '../../store/unsyncedRows';
+import { SPACING } from '../../theme/metrics';
+
+const ROW_NOUNS = { messages: 'message', notes: 'note' };
+
+function StatusLabel({ icon, tone, style, children }) {
+  return (
+    <View style={[styles.label, style]}>
+      <Icon name={icon} size={14} tone={tone} />
+      <AppText variant="label" tone={tone} style={styles.text}>
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
+export function PendingStatus({ style }) {
+  const pendingCondition = usePendingCondition();
+
+  return (
+    <StatusLabel icon="time-outline" tone="muted" style={style}>
+      {pendingCondition ? `Sends ${pendingCondition}` : 'Sending'}
+    </StatusLabel>
+  );
+}
+
+/** Retry and Discard for a failed row of the table 'messages' or 'notes'. */
+export function FailedStatus({ tableName, rowId }) {
+  const account = useAccount();
+  const requestConfirmation = useConfirm();
+  const noun = ROW_NOUNS[tableName];
+
+  const [retryRow] = useAction(() => retryFailedRow(account, tableName, rowId));
+  const [discardRow] = useAction(async () => {
+    const answer = await requestConfirmation({
+      title: `Discard this ${noun}?`,
+      message: 'It was never sent, so it will be gone for good.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (answer === 'confirm') await discardFailedRow(account, tableName, rowId);
+  });
+
+  return (
+    <View style={styles.failure}>
+      <StatusLabel icon="alert-circle-outline" tone="danger">
+        Not sent
+      </StatusLabel>
+      <Button variant="label" label="Retry" aria-label={`Retry ${noun}`} onPress={retryRow} />
+      <Button variant="label" label="Discard" aria-label={`Discard ${noun}`} onPress={discardRow} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { alignItems: 'center', flexDirection: 'row', gap: 5 },
+  text: { flexShrink: 1 },
+  failure: { alignItems: 'center', columnGap: SPACING.lg, flexDirection: 'row', flexWrap: 'wrap' },
+});

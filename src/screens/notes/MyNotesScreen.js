@@ -1,0 +1,44 @@
+import { ListScreen } from './ListScreen';
+import { NoteCard } from './NoteCard';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { PendingPullState } from '../../components/people/PendingPullState';
+import { ScreenIntro } from '../../components/ScreenIntro';
+import { useTables } from '../../hooks/useAccount';
+import { listLiveRows } from '../../store/selectors';
+import { SPACING } from '../../theme/metrics';
+
+export function MyNotesScreen({ navigation }) {
+  const notes = useTables((tables) => listLiveRows(tables.notes));
+  const hasPulledNotes = useTables((tables) => tables.cursors.get('notes')?.isComplete);
+  const writeAction = {
+    label: 'Write a note',
+    icon: 'create-outline',
+    onPress: () => navigation.navigate('NoteComposer'),
+  };
+
+  const emptyState = hasPulledNotes ? (
+    <EmptyState
+      icon="create-outline"
+      stampText="Findling · A few words · Pass it on"
+      title="No notes yet."
+      accent="yet."
+      message="Tell your followers about something you found. Each reply comes back to you alone."
+      action={writeAction}
+      style={{ marginTop: SPACING.xxl }}
+    />
+  ) : (
+    <PendingPullState subject="Your notes" />
+  );
+
+  return (
+    <ListScreen
+      actions={notes.length > 0 && <Button variant="secondary" size="small" {...writeAction} />}
+      header={<ScreenIntro label="Sent to your followers" title="Your notes." accent="notes." />}
+      data={notes}
+      keyExtractor={(note) => note.id}
+      renderItem={({ item: note }) => <NoteCard note={note} />}
+      ListEmptyComponent={emptyState}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+
+import { describeError } from '../../domain/errors';
+import { useAccount, useTables } from '../../hooks/useAccount';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useToast } from '../../hooks/useToast';
+import { markConversationsRead, selectConversationSummaries } from '../../store/conversations';
+
+/** While the screen is visible, keeps the thread live and marks each reply as read. */
+export function useVisibleThread(conversationId) {
+  const account = useAccount();
+  const showToast = useToast();
+  const isVisible = useIsScreenVisible();
+  const unreadReplyId = useTables(
+    (tables) =>
+      selectConversationSummaries(tables, account.userId).find(
+        ({ conversation, isUnread }) => isUnread && conversation.id === conversationId,
+      )?.latestReply.id,
+  );
+
+  useEffect(
+    () => (isVisible ? account.sync.workers.threads.watchThread(conversationId) : undefined),
+    [account, conversationId, isVisible],
+  );
+
+  useEffect(() => {
+    if (!isVisible || !unreadReplyId) return;
+    markConversationsRead(account, [conversationId]).catch((error) =>
+      showToast({ message: describeError(error), variant: 'error' }),
+    );
+  }, [account, conversationId, isVisible, showToast, unreadReplyId]);
+}
