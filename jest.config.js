@@ -54,8 +54,10 @@ function createPlatformProject(platform, testDirectories) {
     testEnvironment: '<rootDir>/test/support/ScreenEnvironment.js',
     testMatch: testDirectories.map((directory) => `<rootDir>/test/${directory}/**/*.test.js`),
     resolver: 'react-native-worklets/jest/resolver.js',
-    setupFiles: ['<rootDir>/test/support/setupEnvironment.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setupEnvironment.js',
+      '<rootDir>/test/support/setupScreens.js',
+    ],
     transformIgnorePatterns: [
       `/node_modules/(?!${[...ESM_PACKAGES, ...NATIVE_PACKAGES].join('|')})`,
     ],

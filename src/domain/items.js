@@ -92,15 +92,15 @@ export function editItem(item, { localImagePath, ...fields }) {
     : replacePhoto('items', editedItem, localImagePath);
 }
 
-function isMoreSpecificKind(candidateKind, currentKind) {
-  return currentKind === 'link' || (currentKind === 'place' && candidateKind === 'restaurant');
+function isLessSpecificKind(candidateKind, currentKind) {
+  return candidateKind === 'place' && currentKind === 'restaurant';
 }
 
 /** Completes the item from its page's metadata, and keeps everything that the user chose. */
 export function applyLinkMetadata(item, { kind, title, imageUrl, lat, lng, address }) {
   const changes = { isInspected: true };
   if (title && !item.isTitleCustom) changes.title = title;
-  if (kind && !item.isKindCustom && isMoreSpecificKind(kind, item.kind)) changes.kind = kind;
+  if (kind && !item.isKindCustom && !isLessSpecificKind(kind, item.kind)) changes.kind = kind;
   if (imageUrl && !item.imageUrl && !item.localImagePath) changes.imageUrl = imageUrl;
   if (address && !item.address) changes.address = address;
   if (lat != null && item.lat === null) Object.assign(changes, { lat, lng });

@@ -3,10 +3,11 @@ import { createStore } from 'zustand/vanilla';
 import { createSession } from './session';
 import { createDatabase } from '../store/database/database';
 import { DEVICE_TABLES } from '../store/database/tables';
+import { storeDraft } from '../store/drafts';
 
 /** The app without its screens. The UI and the background task share one instance. */
 export function createRuntime({ config, device, backend }) {
-  const store = createStore(() => ({ status: 'loading', error: null }));
+  const store = createStore(() => ({ status: 'loading', shareError: null }));
   const deviceDatabase = createDatabase({
     storage: device.storage,
     scope: 'device',
@@ -14,16 +15,24 @@ export function createRuntime({ config, device, backend }) {
   });
   const session = createSession({ backend, device, deviceDatabase });
   let startPromise = null;
+  let unsubscribeFromShares = null;
+
+  function receiveShare(share) {
+    return storeDraft({ device, deviceDatabase }, share).catch((shareError) =>
+      store.setState({ shareError }),
+    );
+  }
 
   async function loadLocalData() {
     try {
       await deviceDatabase.load();
       await session.restoreSession();
-      store.setState({ status: 'ready', error: null });
+      unsubscribeFromShares ??= device.shares.subscribe(receiveShare);
+      store.setState({ status: 'ready' });
       await session.resumeDeletion();
-    } catch (error) {
+    } catch {
       startPromise = null;
-      store.setState({ status: 'failed', error });
+      store.setState({ status: 'failed' });
     }
   }
 
@@ -34,6 +43,7 @@ export function createRuntime({ config, device, backend }) {
   }
 
   async function stopRuntime() {
+    unsubscribeFromShares?.();
     await session.closeSession();
     await deviceDatabase.close();
   }

@@ -6,7 +6,7 @@ module.exports = class ScreenEnvironment extends TestEnvironment {
 
   async setup() {
     await super.setup();
-    // The Expo preset replaces `fetch` with a native module. setupScreens.js restores this one.
+    // The Expo preset replaces `fetch` with a native module. setupEnvironment.js restores this one.
     this.global.nodeFetch = fetch;
   }
 };

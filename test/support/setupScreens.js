@@ -28,7 +28,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-globalThis.fetch = globalThis.nodeFetch;
 // @exodus/bytes detects Node, and then expects Node's decoder where the preset installed Expo's.
 globalThis.TextDecoder = TextDecoder;
 

@@ -65,7 +65,7 @@ export function DeleteAccountScreen({ navigation }) {
         <ListRow
           icon="download-outline"
           title="Export your library"
-          onPress={() => navigation.navigate('Transfer')}
+          onPress={() => navigation.navigate('Transfer', { direction: 'export' })}
         />
       </ListGroup>
     </ScrollScreen>

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { QuickSaveForm } from './QuickSaveForm';
+import { isPlaceKind } from '../../../functions/shared/kinds';
+import { describeError } from '../../domain/errors';
+import { useTables } from '../../hooks/useAccount';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useToast } from '../../hooks/useToast';
+import { deleteDraft } from '../../store/drafts';
+import { listLiveRows } from '../../store/selectors';
+
+/** Long enough to see the stamp before the app that shared returns. */
+const RETURN_DELAY_MS = 700;
+
+/** Returns the newest draft. One that a crash left behind after its save is skipped. */
+function useNextDraft() {
+  const draftTable = useStore(useRuntime().deviceDatabase.store, (tables) => tables.drafts);
+  return useTables((tables) => listLiveRows(draftTable).find(({ id }) => !tables.items.has(id)));
+}
+
+function useShareErrorToast() {
+  const { store } = useRuntime();
+  const shareError = useStore(store, (state) => state.shareError);
+  const showToast = useToast();
+
+  useEffect(() => {
+    if (!shareError) return;
+    showToast({ message: describeError(shareError), variant: 'error' });
+    store.setState({ shareError: null });
+  }, [shareError, showToast, store]);
+}
+
+/** Quick save: empty while `isOpen`, and filled in whenever a share is waiting. */
+export function QuickSaveSheet({ isOpen, onClose }) {
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const draft = useNextDraft();
+  useShareErrorToast();
+
+  function openItem(item) {
+    navigation.navigate('ItemDetail', { itemId: item.id });
+  }
+
+  function confirmSave(items) {
+    const mainItem = items.at(-1);
+    runtime.device.haptics.notifySuccess();
+    showToast({
+      message: isPlaceKind(mainItem.kind) ? 'Saved to your map' : 'Saved to your library',
+      variant: 'success',
+      action: { label: 'View', onPress: () => openItem(mainItem) },
+    });
+  }
+
+  function confirmSharedSave(items) {
+    confirmSave(items);
+    setTimeout(runtime.device.shares.returnToSourceApp, RETURN_DELAY_MS);
+  }
+
+  return (
+    <>
+      {isOpen && <QuickSaveForm onClose={onClose} onSaved={confirmSave} onOpenItem={openItem} />}
+      {draft && (
+        <QuickSaveForm
+          key={draft.id}
+          draft={draft}
+          onClose={() => deleteDraft(runtime, draft.id)}
+          onSaved={confirmSharedSave}
+          onOpenItem={openItem}
+        />
+      )}
+    </>
+  );
+}

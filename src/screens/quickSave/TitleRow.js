@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RemovablePhoto } from './PhotoStrip';
+import { TITLE_MAX_LENGTH } from '../../../functions/shared/limits';
+import { TextField } from '../../components/TextField';
+import { Thumbnail } from '../../components/Thumbnail';
+
+export function TitleRow({ values, photo, error, onChangeTitle, onRemovePhoto }) {
+  const { kind, url, title, fallbackTitle, isKindCustom } = values;
+  const isKindDetected = !isKindCustom && (kind !== 'link' || url !== null);
+
+  return (
+    <View style={styles.row}>
+      {photo ? (
+        <RemovablePhoto
+          photo={photo}
+          label="Remove photo 1"
+          onRemove={onRemovePhoto}
+          style={styles.thumbnail}
+        />
+      ) : (
+        <Thumbnail kind={kind} size={null} style={styles.thumbnail} />
+      )}
+      <TextField
+        aria-label="Title"
+        label={isKindDetected ? `Looks like a ${kind}` : 'Title'}
+        labelTone={isKindDetected ? 'accent' : 'muted'}
+        placeholder={fallbackTitle ? 'Give it a name' : 'What did you find?'}
+        variant="section"
+        value={title}
+        onChangeText={onChangeTitle}
+        error={error}
+        maxLength={TITLE_MAX_LENGTH}
+        multiline
+        submitBehavior="blurAndSubmit"
+        enterKeyHint="done"
+        style={styles.field}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row', gap: 14 },
+  thumbnail: { height: 96, width: 72 },
+  field: { flex: 1 },
+});
