@@ -1,9 +1,10 @@
+import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 
 import { quoteTitle } from './collectionText';
 import { UserFacingError } from './errors';
 import { formatCount } from './formatCount';
-import { createRow, editRow } from './rows';
+import { createRow, editRow, markPending } from './rows';
 import { parseFields } from './validation';
 import { COLLECTION_MAX_ENTRIES } from '../../functions/shared/limits';
 import { descriptionSchema, titleSchema } from '../../functions/shared/schemas';
@@ -43,11 +44,17 @@ export function editCollection(collection, changes) {
   return editRow(collection, parseFields(COLLECTION_SCHEMAS, changes));
 }
 
-/** Replaces the entries, and records in `editedItemIds` which were added or removed, for merging. */
-function replaceEntries(collection, itemIds) {
-  const editedCollection = editRow(collection, { itemIds });
-  if (editedCollection === collection) return collection;
+/**
+ * Replaces the entries, and records in `editedItemIds` which were added or removed, for merging.
+ * Only `isOrderEdit` sets `editedAt.itemIds`, which selects the order that a merge keeps. Otherwise
+ * an addition or a removal on a stale phone would revert another phone's reorder.
+ */
+function replaceEntries(collection, itemIds, { isOrderEdit }) {
+  if (isEqual(itemIds, collection.itemIds)) return collection;
 
+  const editedCollection = isOrderEdit
+    ? editRow(collection, { itemIds })
+    : markPending(collection, { itemIds });
   const previousIds = new Set(collection.itemIds);
   const nextIds = new Set(itemIds);
   const editedItemIds = new Set([
@@ -89,15 +96,21 @@ export function addEntries(collection, itemIds) {
   if (addedIds.length === 0) return collection;
 
   assertCapacity(collection, addedIds.length);
-  const editedCollection = replaceEntries(collection, [...collection.itemIds, ...addedIds]);
+  // While its removal is unsynced, adding an entry again only moves it to the end.
+  const editedIds = new Set(collection.editedItemIds);
+  const editedCollection = replaceEntries(collection, [...collection.itemIds, ...addedIds], {
+    isOrderEdit: addedIds.some((itemId) => editedIds.has(itemId)),
+  });
   return editRow(editedCollection, { lastAddedItemId: addedIds.at(-1) });
 }
 
+/** Also clears `lastAddedItemId`, so that Circle does not show this change as an addition. */
 export function removeEntries(collection, removedIdSet) {
-  return replaceEntries(
-    collection,
-    collection.itemIds.filter((itemId) => !removedIdSet.has(itemId)),
-  );
+  const itemIds = collection.itemIds.filter((itemId) => !removedIdSet.has(itemId));
+  if (itemIds.length === collection.itemIds.length) return collection;
+
+  const editedCollection = replaceEntries(collection, itemIds, { isOrderEdit: false });
+  return editRow(editedCollection, { lastAddedItemId: null });
 }
 
 /** Reinserts each of `restoredIdSet` at its index in `previousItemIds`, up to the capacity. */
@@ -109,12 +122,13 @@ export function restoreEntries(collection, { previousItemIds, restoredIdSet }) {
     const isMissing = restoredIdSet.has(itemId) && !itemIds.includes(itemId);
     if (isMissing && itemIds.length < capacity) itemIds.splice(index, 0, itemId);
   });
-  return replaceEntries(collection, itemIds);
+  return replaceEntries(collection, itemIds, { isOrderEdit: true });
 }
 
 /** Sorts the entries as `orderedItemIds`. Entries that it omits follow in their present order. */
 export function reorderEntries(collection, orderedItemIds) {
   const memberIds = new Set(collection.itemIds);
   const orderedMemberIds = orderedItemIds.filter((itemId) => memberIds.has(itemId));
-  return replaceEntries(collection, [...new Set([...orderedMemberIds, ...memberIds])]);
+  const itemIds = [...new Set([...orderedMemberIds, ...memberIds])];
+  return replaceEntries(collection, itemIds, { isOrderEdit: true });
 }

@@ -44,8 +44,9 @@ function CollectionDetail({ collection }) {
 
   async function addPickedItems(itemIds) {
     const isAdded = await addItems(collection, itemIds);
-    if (isAdded)
+    if (isAdded) {
       showToast({ message: `Added ${formatCount(itemIds.length, 'save')}`, variant: 'success' });
+    }
     return isAdded;
   }
 

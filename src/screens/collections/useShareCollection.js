@@ -13,15 +13,14 @@ export function useShareCollection(collection, items) {
     const privateItems = items.filter((item) => item.isPrivate);
     if (privateItems.length === 0) return items;
 
-    const otherItems = items.filter((item) => !item.isPrivate);
     const choice = await requestConfirmation({
-      title: 'Include private saves?',
+      title: 'Share private saves too?',
       message: `${describePrivateItems(privateItems)}. The text lists each save’s title, address and link.`,
-      confirmLabel: 'Include private saves',
-      secondaryLabel: otherItems.length > 0 ? 'Share only the others' : undefined,
+      confirmLabel: 'Leave out private saves',
+      secondaryLabel: 'Include private saves',
     });
     if (choice === null) return null;
-    return choice === 'confirm' ? items : otherItems;
+    return choice === 'confirm' ? items.filter((item) => !item.isPrivate) : items;
   }
 
   const [shareCollection] = useAction(async () => {

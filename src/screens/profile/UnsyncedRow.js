@@ -6,6 +6,7 @@ import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { describeExcessEntries } from '../../domain/collections';
 import { useAccount, useRow } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -23,6 +24,12 @@ const ROW_TYPES = {
   blocks: { label: 'Block', deletedLabel: 'Unblock', icon: 'ban-outline' },
   messages: { label: 'Message', icon: 'chatbubble-outline' },
 };
+
+function describeRowState(tableName, row) {
+  const excessText = tableName === 'collections' && !row.deletedAt && describeExcessEntries(row);
+  if (excessText) return excessText;
+  return row.syncState === 'failed' ? 'Couldn’t sync' : 'Waiting';
+}
 
 function FailedRowActions({ tableName, row, title }) {
   const account = useAccount();
@@ -62,7 +69,7 @@ export const UnsyncedRow = memo(function UnsyncedRow({ tableName, row }) {
         icon={icon}
         iconTone={hasFailed ? 'danger' : 'secondary'}
         title={title}
-        subtitle={`${row.deletedAt ? deletedLabel : label} · ${hasFailed ? 'Couldn’t sync' : 'Waiting'}`}
+        subtitle={`${row.deletedAt ? deletedLabel : label} · ${describeRowState(tableName, row)}`}
         trailing={
           hasFailed ? (
             <FailedRowActions tableName={tableName} row={row} title={title} />
