@@ -4,6 +4,7 @@ import { selectFolloweeIds } from './relations';
 import { listLiveRows, selectPerson } from './selectors';
 import { HANDLE_MAX_LENGTH } from '../../functions/shared/limits';
 import { handleSchema } from '../../functions/shared/schemas';
+import { isVisibleToFollowers } from '../domain/collections';
 
 const HANDLE_PREFIX_PATTERN = new RegExp(`^[a-z0-9_]{1,${HANDLE_MAX_LENGTH}}$`);
 
@@ -39,7 +40,7 @@ export function listPeople(peopleTable, userIds) {
 /** Returns the collections that a profile lists: none unless it is the user's or a followed one. */
 export function selectSharedCollections(tables, ownerId) {
   if (tables.profile.has(ownerId)) {
-    return listLiveRows(tables.collections).filter(({ visibility }) => visibility === 'followers');
+    return listLiveRows(tables.collections).filter(isVisibleToFollowers);
   }
   if (!selectFolloweeIds(tables).has(ownerId)) return [];
   return listLiveRows(tables.circleCollections).filter(

@@ -3,10 +3,12 @@ import { CIRCLE_WINDOW_DAYS } from '../../../functions/shared/limits';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { useHasUnreadConversations } from '../../hooks/useHasUnreadConversations';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 
 function CircleHeader({ navigation }) {
   const { isOffline } = useSyncStatus();
+  const hasUnread = useHasUnreadConversations();
 
   return (
     <TabHeader
@@ -23,6 +25,7 @@ function CircleHeader({ navigation }) {
           <IconButton
             icon="chatbubbles-outline"
             label="Conversations"
+            hasUnread={hasUnread}
             onPress={() => navigation.navigate('Conversations')}
           />
         </>

@@ -7,12 +7,12 @@ import { FeedEmptyState } from './FeedEmptyState';
 import { FeedFooter } from './FeedFooter';
 import { FeedRow } from './FeedRow';
 import { NotePrompt } from './NotePrompt';
-import { useCurrentTime } from './useCurrentTime';
 import { usePinnedFeed } from './usePinnedFeed';
 import { Button } from '../../components/Button';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useStyles } from '../../theme/useStyles';
 
 // FlashList would hide a row that arrives at the top above the viewport. usePinnedFeed decides instead.

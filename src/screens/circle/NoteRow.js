@@ -13,6 +13,7 @@ import { SafetyMenu } from '../../components/people/SafetyMenu';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { useRow } from '../../hooks/useAccount';
+import { useReplyToNote } from '../../hooks/useReplyToNote';
 import { SPACING } from '../../theme/metrics';
 
 const EXCERPT_MAX_LENGTH = 320;
@@ -22,7 +23,7 @@ function NoteBody({ body }) {
 
   return (
     <View>
-      <AppText variant="bodyLarge">
+      <AppText variant="bodyLarge" style={styles.body}>
         {isExpanded ? body : shortenText(body, EXCERPT_MAX_LENGTH)}
       </AppText>
       {!isExpanded && (
@@ -65,12 +66,13 @@ function NoteMenu({ note }) {
       label="Note options"
       variant="plain"
       iconSize={16}
+      style={styles.menuButton}
     />
   );
 }
 
 export function NoteRow({ row, nowMs, source: note, item }) {
-  const navigation = useNavigation();
+  const replyToNote = useReplyToNote();
 
   // The keys reset the state of the menu and the body when the list recycles this row.
   return (
@@ -92,7 +94,7 @@ export function NoteRow({ row, nowMs, source: note, item }) {
               icon="lock-closed-outline"
               variant="secondary"
               size="small"
-              onPress={() => navigation.navigate('Conversations')}
+              onPress={() => replyToNote(note)}
             />
             {item && <ResaveButton item={item} />}
           </View>
@@ -104,6 +106,8 @@ export function NoteRow({ row, nowMs, source: note, item }) {
 
 const styles = StyleSheet.create({
   card: { gap: 10, marginVertical: SPACING.xxs },
+  menuButton: { marginLeft: -SPACING.lg },
+  body: { fontSize: 16, lineHeight: 23 },
   expandButton: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },
   footer: {
     alignItems: 'center',

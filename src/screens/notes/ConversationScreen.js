@@ -9,6 +9,7 @@ import { useVisibleThread } from './useVisibleThread';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { PendingPullState } from '../../components/people/PendingPullState';
+import { RelationButton } from '../../components/people/RelationButton';
 import { Screen } from '../../components/Screen';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { TopBar } from '../../components/TopBar';
@@ -19,7 +20,6 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { CONVERSATIONS_CURSOR_ID } from '../../store/conversations';
 import { selectBlockedIds } from '../../store/relations';
 import { SPACING } from '../../theme/metrics';
-import { RelationButton } from '../people/RelationButton';
 
 function MissingConversation() {
   const goBack = useGoBack();

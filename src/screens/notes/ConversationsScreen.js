@@ -7,13 +7,13 @@ import { PendingPullState } from '../../components/people/PendingPullState';
 import { ScreenIntro } from '../../components/ScreenIntro';
 import { useAccount, useTables } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import {
   CONVERSATIONS_CURSOR_ID,
   markConversationsRead,
   selectConversationSummaries,
 } from '../../store/conversations';
 import { SPACING } from '../../theme/metrics';
-import { useCurrentTime } from '../circle/useCurrentTime';
 
 function NoConversations({ onWriteNote }) {
   const hasPulledList = useTables((tables) => tables.cursors.has(CONVERSATIONS_CURSOR_ID));

@@ -12,9 +12,9 @@ import { getMessageTime, isFirstOfDay } from '../../domain/conversations';
 import { formatDayHeading } from '../../domain/timeLabels';
 import { useAccount, useRow, useTables } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { getThreadCursorId, selectThread } from '../../store/messages';
 import { SPACING } from '../../theme/metrics';
-import { useCurrentTime } from '../circle/useCurrentTime';
 
 function FirstReplyHint() {
   return (

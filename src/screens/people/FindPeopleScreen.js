@@ -45,8 +45,9 @@ export function FindPeopleScreen({ navigation }) {
 
   function renderEmptyState() {
     if (prefix && isLoading) return <SkeletonRows rowCount={3} />;
-    if (prefix && error)
+    if (prefix && error) {
       return <ErrorState isCompact message={describeError(error)} onRetry={reload} />;
+    }
     return (
       <EmptyState
         isCompact

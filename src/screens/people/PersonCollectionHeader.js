@@ -2,41 +2,27 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { isPlaceKind } from '../../../functions/shared/kinds';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { CollectionCover, COVER_CELL_COUNT } from '../../components/CollectionCover';
+import { CollectionHero } from '../../components/collections/CollectionHero';
 import { Handle } from '../../components/Handle';
-import { Headline } from '../../components/Headline';
-import { ImageFade } from '../../components/ImageFade';
-import { getThumbnail } from '../../components/items/useThumbnail';
 import { SectionHeader } from '../../components/SectionHeader';
 import { formatCount } from '../../domain/formatCount';
 import { useRow } from '../../hooks/useAccount';
-import { useDevice } from '../../hooks/useRuntime';
 import { SPACING } from '../../theme/metrics';
 
 export function PersonCollectionHeader({ collection, items, entryCount }) {
-  const device = useDevice();
   const navigation = useNavigation();
   const owner = useRow('people', collection.ownerId);
-  const thumbnails = items.slice(0, COVER_CELL_COUNT).map((item) => getThumbnail(device, item));
+  const label = owner && (
+    <>
+      Collected by <Handle handle={owner.handle} />
+    </>
+  );
 
   return (
     <View>
-      <View>
-        <CollectionCover items={thumbnails} height={280} />
-        <ImageFade />
-      </View>
-      <View style={styles.texts}>
-        {owner && (
-          <AppText variant="label">
-            Collected by <Handle handle={owner.handle} />
-          </AppText>
-        )}
-        <Headline>{collection.title}</Headline>
-        {Boolean(collection.description) && (
-          <AppText tone="secondary">{collection.description}</AppText>
-        )}
+      <CollectionHero collection={collection} items={items} label={label} />
+      <View style={styles.body}>
         <View style={styles.actions}>
           {items.some((item) => isPlaceKind(item.kind)) && (
             <Button
@@ -68,7 +54,7 @@ export function PersonCollectionHeader({ collection, items, entryCount }) {
 }
 
 const styles = StyleSheet.create({
-  texts: { gap: 6, paddingHorizontal: SPACING.screen },
+  body: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.screen },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginVertical: SPACING.sm },
   action: { flexGrow: 1 },
 });

@@ -1,10 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PersonCollectionHeader } from './PersonCollectionHeader';
 import { useSharedCollection } from './useSharedCollection';
+import { useHeroCoverHeight } from '../../components/collections/CollectionHero';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { HeroTopBar } from '../../components/HeroTopBar';
 import { SharedItemRow } from '../../components/people/SharedItemRow';
 import { Screen } from '../../components/Screen';
 import { ScrollScreen } from '../../components/ScrollScreen';
@@ -14,6 +17,8 @@ import { describeError } from '../../domain/errors';
 import { formatCount } from '../../domain/formatCount';
 import { useRow } from '../../hooks/useAccount';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useLayoutHeight } from '../../hooks/useLayoutHeight';
 import { SPACING } from '../../theme/metrics';
 
 const MAX_SKELETON_ROW_COUNT = 4;
@@ -25,6 +30,13 @@ function renderEntry({ item }) {
 function PersonCollection({ collection }) {
   const paddingBottom = useBottomPadding();
   const { items, entryCount, uncheckedCount, error, reload } = useSharedCollection(collection);
+  const coverHeight = useHeroCoverHeight();
+  const [barHeight, handleBarLayout] = useLayoutHeight();
+  const [isCoverHidden, setIsCoverHidden] = useState(false);
+
+  function handleScroll({ nativeEvent }) {
+    setIsCoverHidden(nativeEvent.contentOffset.y > coverHeight - barHeight);
+  }
 
   function renderStatus() {
     if (entryCount === 0) {
@@ -51,7 +63,12 @@ function PersonCollection({ collection }) {
 
   return (
     <Screen edges={[]}>
-      <TopBar isOverImage />
+      <HeroTopBar
+        title={collection.title}
+        hasImage={items.length > 0}
+        isHeroHidden={isCoverHidden}
+        onLayout={handleBarLayout}
+      />
       <FlashList
         data={items}
         keyExtractor={(item) => item.id}
@@ -60,6 +77,7 @@ function PersonCollection({ collection }) {
           <PersonCollectionHeader collection={collection} items={items} entryCount={entryCount} />
         }
         ListFooterComponent={<View style={styles.row}>{renderStatus()}</View>}
+        onScroll={handleScroll}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
       />
@@ -69,6 +87,7 @@ function PersonCollection({ collection }) {
 
 export function PersonCollectionScreen({ route }) {
   const collection = useRow('circleCollections', route.params.collectionId);
+  const goBack = useGoBack();
 
   if (collection) return <PersonCollection collection={collection} />;
   return (
@@ -78,6 +97,7 @@ export function PersonCollectionScreen({ route }) {
         title="This collection is no longer shared."
         accent="shared."
         message="Anything you saved from it is still in your library."
+        action={{ label: 'Go back', onPress: goBack }}
       />
     </ScrollScreen>
   );

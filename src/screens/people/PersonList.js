@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback } from 'react';
 
-import { RelationButton } from './RelationButton';
 import { Handle } from '../../components/Handle';
 import { MediaRow } from '../../components/MediaRow';
 import { PersonAvatar } from '../../components/people/PersonAvatar';
+import { RelationButton } from '../../components/people/RelationButton';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { SPACING } from '../../theme/metrics';

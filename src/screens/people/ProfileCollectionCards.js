@@ -5,24 +5,23 @@ import { useShallow } from 'zustand/react/shallow';
 import { useSharedCollection } from './useSharedCollection';
 import { CollectionCard } from '../../components/CollectionCard';
 import { COVER_CELL_COUNT } from '../../components/CollectionCover';
-import { getThumbnail } from '../../components/items/useThumbnail';
+import { useCoverThumbnails } from '../../components/collections/useCoverThumbnails';
 import { formatCount } from '../../domain/formatCount';
 import { useTables } from '../../hooks/useAccount';
-import { useDevice } from '../../hooks/useRuntime';
 import { listCollectionItems } from '../../store/selectors';
 
 // More than the cover shows, because some entries may be private.
 const COVER_ENTRY_COUNT = 2 * COVER_CELL_COUNT;
 
 function ProfileCollectionCard({ collection, items, entryCount, routeName }) {
-  const device = useDevice();
+  const thumbnails = useCoverThumbnails(items);
   const navigation = useNavigation();
 
   return (
     <CollectionCard
       title={collection.title}
       meta={formatCount(entryCount, 'save')}
-      items={items.slice(0, COVER_CELL_COUNT).map((item) => getThumbnail(device, item))}
+      items={thumbnails}
       totalCount={entryCount}
       onPress={() => navigation.navigate(routeName, { collectionId: collection.id })}
     />

@@ -33,7 +33,8 @@ function getEmptyStateProps(relation, { handle }) {
 export function ProfileEmptyState({ person, relation }) {
   const isPulled = useTables((tables) => tables.cursors.has(getFolloweeCursorId(person.id)));
 
-  if (relation === 'following' && !isPulled)
+  if (relation === 'following' && !isPulled) {
     return <PendingPullState subject="Their collections" />;
+  }
   return <EmptyState isCompact {...getEmptyStateProps(relation, person)} />;
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { RelationButton } from './RelationButton';
 import { joinIds } from '../../../functions/shared/documentIds';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { PersonHeader } from '../../components/people/PersonHeader';
+import { RelationButton } from '../../components/people/RelationButton';
 import { SectionHeader } from '../../components/SectionHeader';
 import { isLiveRow } from '../../domain/rows';
 import { useAccount, useRow } from '../../hooks/useAccount';

@@ -1,21 +1,19 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppearanceRow } from './AppearanceRow';
 import { NotificationsRow } from './NotificationsRow';
 import { SyncStatusCard } from './SyncStatusCard';
-import { Avatar } from '../../components/Avatar';
-import { Handle } from '../../components/Handle';
-import { Headline } from '../../components/Headline';
 import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { PersonHeader } from '../../components/people/PersonHeader';
 import { Screen } from '../../components/Screen';
 import { useAccount, useRow } from '../../hooks/useAccount';
 import { useSignOut } from '../../hooks/useSignOut';
 import { SPACING } from '../../theme/metrics';
 
 export function ProfileScreen({ navigation }) {
-  const { device, email, userId } = useAccount();
+  const { email, userId } = useAccount();
   const profile = useRow('profile', userId);
   const confirmSignOut = useSignOut();
 
@@ -26,29 +24,18 @@ export function ProfileScreen({ navigation }) {
   return (
     <Screen>
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.header}>
-          <Avatar
-            id={userId}
-            name={profile.displayName}
-            size={72}
-            imageUri={
-              profile.localImagePath
-                ? device.photos.getUri(profile.localImagePath)
-                : profile.avatarUrl
-            }
-          />
-          <View style={styles.names}>
-            <Headline variant="subheadline" numberOfLines={2}>
-              {profile.displayName}
-            </Headline>
-            <Handle handle={profile.handle} variant="label" />
-          </View>
-          <IconButton
-            icon="create-outline"
-            label="Edit profile"
-            onPress={() => navigation.navigate('EditProfile')}
-          />
-        </View>
+        <PersonHeader
+          person={profile}
+          avatarSize={72}
+          style={styles.header}
+          trailing={
+            <IconButton
+              icon="create-outline"
+              label="Edit profile"
+              onPress={() => navigation.navigate('EditProfile')}
+            />
+          }
+        />
         <SyncStatusCard onPress={() => navigation.navigate('SyncStatus')} />
         <ListGroup title="People">
           {renderLink('Connections', 'people-outline', 'Following and followers')}
@@ -83,6 +70,5 @@ export function ProfileScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.screen },
-  header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.lg, marginBottom: SPACING.sm },
-  names: { flex: 1, gap: SPACING.xxs },
+  header: { marginBottom: SPACING.sm },
 });

@@ -1,14 +1,9 @@
-import { Button } from '../../components/Button';
 import { useAccount, useTables } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
-import {
-  followPerson,
-  selectFolloweeIds,
-  selectRelation,
-  unblockPerson,
-  unfollowPerson,
-} from '../../store/relations';
+import { followPerson, selectRelation, unblockPerson, unfollowPerson } from '../../store/relations';
+import { selectValue, writeValue } from '../../store/values';
+import { Button } from '../Button';
 
 const BUTTON_PROPS = {
   none: { label: 'Follow', icon: 'add', variant: 'primary' },
@@ -16,14 +11,16 @@ const BUTTON_PROPS = {
   blocked: { label: 'Unblock', icon: 'ban-outline', variant: 'secondary' },
 };
 
-/** The first follow is when notifications gain a use, so the system prompt comes then. */
+const NOTIFICATION_PROMPT_KEY = 'hasPromptedForNotifications';
+
+/** The first follow on this phone is when notifications gain a use, so the prompt comes then. */
 async function followAndRequestNotifications(account, person) {
-  const { notifications } = account.device;
-  const isFirstFollow = selectFolloweeIds(account.database.getTables()).size === 0;
+  const { database, device } = account;
   await followPerson(account, person);
-  if (isFirstFollow && (await notifications.getPermission()) === 'askable') {
-    await notifications.requestPermission();
-  }
+  if (selectValue(database.getTables(), NOTIFICATION_PROMPT_KEY)) return;
+
+  await writeValue(database, NOTIFICATION_PROMPT_KEY, true);
+  await device.notifications.requestPermission();
 }
 
 /** Follow, Unfollow or Unblock. The last two ask first, so a double tap cannot undo itself. */

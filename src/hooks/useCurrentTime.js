@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useDevice } from '../../hooks/useRuntime';
+import { useDevice } from './useRuntime';
 
 const UPDATE_INTERVAL_MS = 60_000;
 
