@@ -5,15 +5,14 @@ import { getApp } from 'firebase/app';
 import { getAuth, signInWithCustomToken } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 
+import { createPhoneProcess } from './phoneProcess';
 import { waitUntil } from './waitUntil';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/backend/settings';
 import { createLocalConfig } from '../../dev/localConfig';
-import { createRuntime } from '../../src/runtime/runtime';
 import { createBackend } from '../../src/services/backend';
 import { saveProfile } from '../../src/store/profile';
 import { selectUnsyncedEntries } from '../../src/store/unsyncedRows';
 import { createFakeDevice } from '../fakes/fakeDevice';
-import { createNetworkLink } from '../fakes/networkLink';
 
 // The SDK logs every refusal, and tests cause them on purpose.
 setLogLevel('silent');
@@ -29,44 +28,16 @@ export function createUniqueName(prefix) {
   return `${prefix}${randomUUID().slice(0, 8)}`;
 }
 
-/** Returns a fresh install. `phone.linkMetadataByUrl` holds what the fake link inspector answers. */
+/** Returns a fresh install. */
 export function createPhone() {
   const config = createLocalConfig({ host: LOOPBACK_HOST, ports: PORTS });
   const device = createFakeDevice();
   const appName = randomUUID();
   const backend = createBackend({ config, device, appName });
-  const linkMetadataByUrl = new Map();
-  const link = createNetworkLink({
-    backend: { ...backend, inspectLink: async (url) => ({ url, ...linkMetadataByUrl.get(url) }) },
-    network: device.network,
-  });
-
-  const phone = {
-    device,
-    link,
-    linkMetadataByUrl,
-    auth: getAuth(getApp(appName)),
-    runtime: createRuntime({ config, device, backend: link.backend }),
-    get account() {
-      return phone.runtime.session.store.getState().account;
-    },
-    getTables: () => phone.account.database.getTables(),
-
-    /** Ends the process. The next start has only what is on the device. */
-    async killApp() {
-      await phone.runtime.stop();
-      phone.runtime = createRuntime({ config, device, backend: link.backend });
-    },
-    async restartApp() {
-      await phone.killApp();
-      await phone.runtime.start();
-    },
-    expireSession: backend.signOut,
-    async close() {
-      await phone.runtime.stop();
-      await backend.close();
-    },
-  };
+  const phone = createPhoneProcess({ config, device, backend });
+  // The Auth emulator accepts plain JSON as a custom token.
+  phone.authenticate = (uid) =>
+    signInWithCustomToken(getAuth(getApp(appName)), JSON.stringify({ uid }));
   openPhones.push(phone);
   return phone;
 }
@@ -74,8 +45,7 @@ export function createPhone() {
 /** Returns another phone of `user`, signed in and started. */
 export async function createSecondPhone(user) {
   const phone = Object.assign(createPhone(), { user });
-  // The Auth emulator accepts plain JSON as a custom token.
-  await signInWithCustomToken(phone.auth, JSON.stringify({ uid: user.userId }));
+  await phone.authenticate(user.userId);
   await phone.device.sessionStorage.writeSession({ userId: user.userId, email: user.email });
   await phone.runtime.start();
   return phone;

@@ -1,0 +1,101 @@
+// Firestore in memory, for tests that need fake timers or thousands of runs. It has no rules beyond
+// hiding private rows; the same fault sequences also run against the emulators.
+import isEqual from 'fast-deep-equal';
+
+import { createEmitter } from './emitter';
+import { createMemoryQueries, isShared } from './memoryQueries';
+import { BackendError } from '../../src/domain/errors';
+
+function createMemoryAuth() {
+  const emitter = createEmitter();
+  let currentUserId = null;
+
+  function setUserId(userId) {
+    currentUserId = userId;
+    return emitter.emit(userId);
+  }
+
+  return {
+    authenticate: setUserId,
+    signOut: () => setUserId(null),
+    watchUserId(listener) {
+      listener(currentUserId);
+      return emitter.subscribe(listener);
+    },
+  };
+}
+
+export function createMemoryServer() {
+  const tables = {
+    users: new Map(),
+    items: new Map(),
+    collections: new Map(),
+    notes: new Map(),
+    follows: new Map(),
+  };
+  const commitEmitter = createEmitter();
+  const queries = createMemoryQueries(listRows);
+  let serverTime = Date.now();
+
+  function listRows(collectionPath) {
+    return [...tables[collectionPath].values()];
+  }
+
+  /** Commits `rows` with one server timestamp, which `stampOffsetMs` can move into the past. */
+  function commitRows(collectionPath, rows, { stampOffsetMs = 0 } = {}) {
+    serverTime += 1000;
+    const stamp = serverTime + stampOffsetMs;
+    for (const row of rows) {
+      tables[collectionPath].set(row.id, {
+        serverCreatedAt: stamp,
+        ...row,
+        serverUpdatedAt: stamp,
+      });
+    }
+    commitEmitter.emit();
+  }
+
+  function watchResult(readResult, onResult) {
+    let lastResult;
+    function emitIfChanged() {
+      const result = readResult();
+      if (isEqual(result, lastResult)) return;
+      lastResult = result;
+      onResult(result);
+    }
+    emitIfChanged();
+    return commitEmitter.subscribe(emitIfChanged);
+  }
+
+  function createBackend(userId) {
+    function readRow(collectionPath, id) {
+      const row = tables[collectionPath].get(id) ?? null;
+      if (row?.ownerId && row.ownerId !== userId && !isShared(row))
+        throw new BackendError('refused');
+      return row;
+    }
+
+    return {
+      ...createMemoryAuth(),
+      fetchRow: async (collectionPath, id) => readRow(collectionPath, id),
+      fetchRows: async (queryName, parameters) => queries[queryName](parameters),
+      countRows: async (queryName, parameters) => queries[queryName](parameters).length,
+      watchRow: (collectionPath, id, onRow) =>
+        watchResult(() => readRow(collectionPath, id), onRow),
+      watchRows: (queryName, parameters, onRows) =>
+        watchResult(() => queries[queryName](parameters), onRows),
+      async updateRows(collectionPath, ids, getNextRow) {
+        const rows = ids.map((id) => getNextRow(id, readRow(collectionPath, id)));
+        commitRows(
+          collectionPath,
+          rows.filter((row) => !isEqual(row, readRow(collectionPath, row.id))),
+        );
+        return rows;
+      },
+      setNetworkEnabled() {},
+      close() {},
+    };
+  }
+
+  return { commitRows, createBackend, listRows };
+}

@@ -1,0 +1,112 @@
+import { BackendError } from '../../../src/domain/errors';
+import { CORRUPTION_NOTICE_KEY } from '../../../src/store/corruption';
+import { saveItems } from '../../../src/store/items';
+import { selectValue } from '../../../src/store/values';
+import {
+  advanceUntilSettled,
+  createMemoryPhone,
+  interceptMethod,
+  saveSyncedItem,
+} from '../../support/memoryPhones';
+import { buildItem } from '../../support/serverDocuments';
+
+const FILM = { kind: 'film', title: 'Heat' };
+
+jest.useFakeTimers();
+
+async function createPhoneWithItems(itemCount) {
+  const phone = await createMemoryPhone();
+  await saveItems(phone.account, Array(itemCount).fill(FILM));
+  await advanceUntilSettled();
+  return phone;
+}
+
+describe('pull', () => {
+  test('restores several pages on a new phone', async () => {
+    const phone = await createPhoneWithItems(1100);
+
+    const newPhone = await createMemoryPhone(phone.server);
+
+    expect(newPhone.getTables().items.size).toBe(1100);
+  });
+
+  test('finds a row that commits after one with a later timestamp', async () => {
+    const phone = await createMemoryPhone();
+    phone.server.commitRows('items', [{ id: 'early', ...buildItem('ana') }]);
+    await phone.account.sync.syncNow();
+
+    phone.server.commitRows('items', [{ id: 'late', ...buildItem('ana') }], {
+      stampOffsetMs: -3000,
+    });
+    await advanceUntilSettled();
+
+    expect(phone.getTables().items.has('late')).toBe(true);
+  });
+
+  test('fetches no rows on a start when nothing changed', async () => {
+    const phone = await createPhoneWithItems(300);
+    const fetchedRows = [];
+    interceptMethod(phone, 'fetchRows', async ({ sendRequest }) => {
+      const rows = await sendRequest();
+      fetchedRows.push(...rows);
+      return rows;
+    });
+
+    await phone.restartApp();
+    await advanceUntilSettled();
+
+    expect(fetchedRows).toEqual([]);
+  });
+
+  test.each([
+    ['fails', () => Promise.reject(new BackendError('unreachable'))],
+    ['returns nothing', async () => []],
+  ])('deletes nothing when it %s', async (_, handleRequest) => {
+    const phone = await createMemoryPhone();
+    const item = await saveSyncedItem(phone, FILM);
+    interceptMethod(phone, 'fetchRows', handleRequest);
+
+    await phone.account.sync.syncNow();
+
+    expect(phone.getTables().items.get(item.id)).toBe(item);
+  });
+});
+
+describe('a corrupt shard', () => {
+  const CORRUPT_TEXT = '[{"id":"trunc';
+
+  async function restartWithCorruptShard() {
+    const phone = await createPhoneWithItems(200);
+    phone.device.network.setConnected(false);
+    phone.device.storage.valuesByKey.set('findling/v1/ana/items/1', CORRUPT_TEXT);
+    await phone.restartApp();
+    return phone;
+  }
+
+  test('is reported', async () => {
+    const phone = await restartWithCorruptShard();
+
+    expect(selectValue(phone.getTables(), CORRUPTION_NOTICE_KEY)).toBe(true);
+  });
+
+  test('leaves the other shards readable', async () => {
+    const phone = await restartWithCorruptShard();
+
+    expect(phone.getTables().items.size).toBe(200 - 64);
+  });
+
+  test('keeps its text in storage', async () => {
+    const phone = await restartWithCorruptShard();
+
+    expect([...phone.device.storage.valuesByKey.values()]).toContain(CORRUPT_TEXT);
+  });
+
+  test('is restored from the server', async () => {
+    const phone = await restartWithCorruptShard();
+
+    phone.device.network.setConnected(true);
+    await advanceUntilSettled();
+
+    expect(phone.getTables().items.size).toBe(200);
+  });
+});

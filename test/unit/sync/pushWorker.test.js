@@ -1,0 +1,182 @@
+import { BackendError } from '../../../src/domain/errors';
+import { deleteItems, saveItems, updateItems } from '../../../src/store/items';
+import { UNDO_PERIOD_MS } from '../../../src/store/undo';
+import { discardFailedRow } from '../../../src/store/unsyncedRows';
+import { REQUEST_TIMEOUT_MS } from '../../../src/sync/connection';
+import {
+  advanceUntilSettled,
+  createMemoryPhone,
+  interceptMethod,
+  saveSyncedItem,
+} from '../../support/memoryPhones';
+
+const FILM = { kind: 'film', title: 'Heat' };
+
+jest.useFakeTimers();
+
+/** Returns the list to which the ids of each pushed batch are appended. */
+function recordBatches(phone, sendBatch = ({ sendRequest }) => sendRequest()) {
+  const batches = [];
+  interceptMethod(phone, 'updateRows', (request) => {
+    batches.push(request.args[1]);
+    return sendBatch(request);
+  });
+  return batches;
+}
+
+function refuseRow(phone, refusedId) {
+  return recordBatches(phone, ({ args, sendRequest }) => {
+    if (args[1].includes(refusedId)) throw new BackendError('refused');
+    return sendRequest();
+  });
+}
+
+describe('order', () => {
+  test('is by createdAt, with imported rows last', async () => {
+    const phone = await createMemoryPhone();
+    const batches = recordBatches(phone);
+
+    await saveItems(phone.account, [
+      { ...FILM, id: 'imported', createdAt: 1, isImported: true },
+      { ...FILM, id: 'newer', createdAt: 3 },
+      { ...FILM, id: 'older', createdAt: 2 },
+    ]);
+    await advanceUntilSettled();
+
+    expect(batches.flat()).toEqual(['older', 'newer', 'imported']);
+  });
+
+  test('puts 100 items in a transaction', async () => {
+    const phone = await createMemoryPhone();
+    const batches = recordBatches(phone);
+
+    await saveItems(phone.account, Array(250).fill(FILM));
+    await advanceUntilSettled();
+
+    expect(batches.map((ids) => ids.length)).toEqual([100, 100, 50]);
+  });
+});
+
+describe('an unreachable server', () => {
+  test('reads as offline and never fails a row', async () => {
+    const phone = await createMemoryPhone();
+    phone.link.isServerReachable = false;
+
+    const [item] = await saveItems(phone.account, [FILM]);
+    await advanceUntilSettled();
+
+    expect(phone.account.sync.store.getState().isReachable).toBe(false);
+    expect(phone.getTables().items.get(item.id).syncState).toBe('pending');
+  });
+
+  test('is retried without any action by the user', async () => {
+    const phone = await createMemoryPhone();
+    phone.link.isServerReachable = false;
+    await saveItems(phone.account, [FILM]);
+    await advanceUntilSettled();
+
+    phone.link.isServerReachable = true;
+    await advanceUntilSettled();
+
+    expect(phone.server.listRows('items')).toMatchObject([FILM]);
+  });
+});
+
+describe('a stalled push', () => {
+  async function stallPush() {
+    const phone = await createMemoryPhone();
+    const batches = recordBatches(phone, () => new Promise(() => {}));
+    await saveItems(phone.account, [FILM]);
+    return { phone, batches };
+  }
+
+  test('reads as offline after the timeout', async () => {
+    const { phone } = await stallPush();
+
+    await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+    expect(phone.account.sync.store.getState().isReachable).toBe(false);
+  });
+
+  test('is not sent again before it settles', async () => {
+    const { batches } = await stallPush();
+
+    await advanceUntilSettled();
+
+    expect(batches).toHaveLength(1);
+  });
+});
+
+describe('a refused row', () => {
+  test('fails on the fifth refusal and is kept', async () => {
+    const phone = await createMemoryPhone();
+    const batches = refuseRow(phone, 'refused');
+
+    await saveItems(phone.account, [{ ...FILM, id: 'refused' }]);
+    await advanceUntilSettled();
+
+    expect(batches).toHaveLength(5);
+    expect(phone.getTables().items.get('refused')).toMatchObject({ ...FILM, syncState: 'failed' });
+  });
+
+  test('does not block the rest of its batch', async () => {
+    const phone = await createMemoryPhone();
+    refuseRow(phone, 'refused');
+
+    await saveItems(phone.account, [
+      { ...FILM, id: 'refused' },
+      { ...FILM, id: 'accepted' },
+    ]);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(phone.server.listRows('items')).toMatchObject([{ id: 'accepted' }]);
+  });
+
+  test('returns to its last synced copy on Discard', async () => {
+    const phone = await createMemoryPhone();
+    const item = await saveSyncedItem(phone, FILM);
+    refuseRow(phone, item.id);
+    await updateItems(phone.account, [item.id], { title: 'Thief' });
+    await advanceUntilSettled();
+
+    await discardFailedRow(phone.account, 'items', item.id);
+
+    expect(phone.getTables().items.get(item.id)).toEqual(item);
+  });
+});
+
+describe('a row edited in flight', () => {
+  test('is pushed again', async () => {
+    const phone = await createMemoryPhone();
+    recordBatches(phone, async ({ args, sendRequest }) => {
+      await updateItems(phone.account, args[1], { title: 'Thief' });
+      return sendRequest();
+    });
+
+    await saveSyncedItem(phone, FILM);
+
+    expect(phone.server.listRows('items')).toMatchObject([{ title: 'Thief' }]);
+  });
+});
+
+describe('a deletion', () => {
+  test('is not pushed during its Undo period', async () => {
+    const phone = await createMemoryPhone();
+    const item = await saveSyncedItem(phone, FILM);
+
+    await deleteItems(phone.account, [item.id]);
+    await jest.advanceTimersByTimeAsync(UNDO_PERIOD_MS - 1);
+
+    expect(phone.server.listRows('items')).toMatchObject([{ deletedAt: null }]);
+  });
+
+  test('cannot be undone once it is pushed', async () => {
+    const phone = await createMemoryPhone();
+    const item = await saveSyncedItem(phone, FILM);
+    const undoDeletion = await deleteItems(phone.account, [item.id]);
+
+    await advanceUntilSettled();
+
+    await expect(undoDeletion()).rejects.toThrow('too late');
+  });
+});
