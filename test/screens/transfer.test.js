@@ -17,10 +17,10 @@ beforeEach(async () => {
   account = await openOfflineAccount();
 });
 
-function renderScreen() {
+function renderScreen(params) {
   return renderComponent(
     <AccountContext value={account}>
-      <TransferScreen />
+      <TransferScreen route={{ params }} />
     </AccountContext>,
   );
 }
@@ -42,8 +42,7 @@ async function confirmImport() {
 }
 
 async function startExport() {
-  await renderScreen();
-  await pressControl('Export', 'tab');
+  await renderScreen({ direction: 'export' });
   await pressControl('Export everything');
 }
 

@@ -1,7 +1,14 @@
 import { strToU8, zipSync } from 'fflate';
 
 const OFFLINE = { isAirplaneMode: true };
-const TAGS = ['Sailing', 'Long reads', 'Recipes to try when there is a whole free Sunday'];
+const TAGS = [
+  'Sailing',
+  'Long reads',
+  'Recipes to try when there is a whole free Sunday',
+  'Maps',
+  'Typography',
+  'Gardens',
+];
 
 function buildCsv(header, rowCount, buildRow) {
   return [header, ...Array.from({ length: rowCount }, (_, index) => buildRow(index))].join('\n');
@@ -136,7 +143,7 @@ export const scenes = [
     await helpers.waitForText('The import stopped');
   }),
   defineScene('export', ({ tapControl }) => tapControl('Export'), { isNarrowToo: true }),
-  defineScene('export-empty', ({ tapControl }) => tapControl('Export'), { login: 'newcomer' }),
+  defineScene('export-empty', ({ tapControl }) => tapControl('Export'), { login: 'empty' }),
   defineScene('export-done', exportArchive),
   defineScene('export-offline', async (helpers) => {
     await helpers.setConditions(OFFLINE);

@@ -8,7 +8,7 @@ import { parseSharedText } from '../../../functions/shared/parseSharedText';
 import { collapseWhitespace, shortenText } from '../../../functions/shared/text';
 
 /** What the decoder puts in place of bytes that are not valid in the file's encoding. */
-const REPLACEMENT_CHARACTER = '\ufffd';
+export const REPLACEMENT_CHARACTER = '\ufffd';
 /** A bookmarklet or a `place:` query can contain a web address without being one. */
 const OTHER_SCHEME_PATTERN = /^(?!https?:|spotify:)[a-z][a-z+-]*:/i;
 

@@ -4,7 +4,9 @@ import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
 
 import { ImportError, RowError } from './errors';
+import { shortenText } from '../../../functions/shared/text';
 
+const QUOTED_TEXT_MAX_LENGTH = 40;
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.] ?(\d{1,2})[-/.] ?(\d{1,2})\.?$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2})([-/.]) ?(\d{1,2})[-/.] ?(\d{4}|\d{2})\b/;
 const TIME_PATTERN =
@@ -96,7 +98,9 @@ export function parseDate(text, dateOrder, entry) {
   if (!text || text === '0') return null;
   const timeMs = parseDateText(text, dateOrder);
   if (Number.isNaN(timeMs)) {
-    throw new RowError(`“${text}” isn’t a date. Write it like 2024-12-31.`);
+    throw new RowError(
+      `“${shortenText(text, QUOTED_TEXT_MAX_LENGTH)}” isn’t a date. Write it like 2024-12-31.`,
+    );
   }
   if (!dateOrder && isAmbiguousDate(text)) throw createAmbiguousDateError(text, entry);
   return timeMs;

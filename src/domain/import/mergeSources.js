@@ -1,4 +1,4 @@
-import { buildItem } from './buildItem';
+import { buildItem, REPLACEMENT_CHARACTER } from './buildItem';
 import { findDateOrder } from './dates';
 import { RowError } from './errors';
 import { splitCollection } from './splitCollection';
@@ -98,7 +98,12 @@ function finishItem(state, { id, item, comments }) {
   return { id, ...item, comment: shortenText(comment, COMMENT_MAX_LENGTH) || null };
 }
 
-function finishList({ title, description = '', itemIds }, index) {
+function finishList(state, { title, description = '', itemIds }, index) {
+  if (`${title}${description}`.includes(REPLACEMENT_CHARACTER)) {
+    state.notices.add(
+      `Some letters in the name or description of “${shortenText(title, TITLE_MAX_LENGTH)}” can’t be read.`,
+    );
+  }
   return splitCollection({
     listId: String(index),
     title,
@@ -132,7 +137,9 @@ export function* mergeSources(sources, chosenDateOrder) {
   );
   return {
     items: yield* scaleProgress(itemSteps, 1, 1),
-    collections: [...state.listsByTitle.values()].flatMap(finishList),
+    collections: [...state.listsByTitle.values()].flatMap((list, index) =>
+      finishList(state, list, index),
+    ),
     skippedRows: state.skippedRows,
     notices: [...state.notices],
     sourceNames: [...new Set(sources.map((source) => source.sourceName))],

@@ -13,8 +13,7 @@ export function isBookmarksFile(text) {
 }
 
 /** DT, DD and P are never closed, so only DL tells which directory a link is in. */
-function createBookmarkParser(bookmarks) {
-  const directoryStack = [];
+function createBookmarkParser({ bookmarks, directoryStack }) {
   let nextDirectory = null;
   let lastBookmark = null;
   let textParts = null;
@@ -66,7 +65,8 @@ function mapBookmark({ attributes, directory, titleParts, noteParts }, index) {
 /** Reads the Netscape bookmark format that every browser, and Raindrop, exports. */
 export function* readBookmarks(fileName, text) {
   const bookmarks = [];
-  const parser = createBookmarkParser(bookmarks);
+  const directoryStack = [];
+  const parser = createBookmarkParser({ bookmarks, directoryStack });
   // Embedded favicons are most of a browser's file, and the parser visits every character.
   const html = text.replace(/ ICON="data:[^"]*"/gi, '');
   for (let offset = 0; offset < html.length; offset += CHARACTERS_PER_STEP) {
@@ -74,6 +74,10 @@ export function* readBookmarks(fileName, text) {
     assertRowCountWithinLimit(fileName, bookmarks.length);
     yield offset / html.length;
   }
+  const notice =
+    directoryStack.length > 0
+      ? `“${fileName}” ends early, so some bookmarks may be missing.`
+      : null;
   parser.end();
-  return { sourceName: 'Bookmarks', entries: bookmarks.map(mapBookmark) };
+  return { sourceName: 'Bookmarks', notice, entries: bookmarks.map(mapBookmark) };
 }

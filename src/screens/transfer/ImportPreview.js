@@ -4,11 +4,11 @@ import { KindCounts } from './KindCounts';
 import { PlannedCollections } from './PlannedCollections';
 import { ReportScreen } from './ReportScreen';
 import { ResultStamp } from './ResultStamp';
-import { StageHeading } from './StageHeading';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { ScreenIntro } from '../../components/ScreenIntro';
 import { SwitchRow } from '../../components/SwitchRow';
 import { formatCount } from '../../domain/formatCount';
 
@@ -72,7 +72,7 @@ export function ImportPreview({ plan, pickedFile, actions }) {
         />
       }
     >
-      <StageHeading
+      <ScreenIntro
         label={`From ${plan.sourceNames.join(' · ')}`}
         title={`${countText} found.`}
         accent="found."

@@ -54,7 +54,7 @@ export function ReportScreen({ omissionsTitle, omissions, footer, onClose, child
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.lg, paddingHorizontal: SPACING.screen },
-  header: { gap: SPACING.lg },
+  header: { gap: SPACING.lg, paddingTop: SPACING.md },
   omission: { paddingVertical: SPACING.md },
   location: { paddingTop: SPACING.xs },
 });

@@ -11,5 +11,5 @@ export function ResultStamp({ title, message, ...emptyStateProps }) {
 }
 
 const styles = StyleSheet.create({
-  stamp: { paddingBottom: SPACING.md, paddingTop: SPACING.md },
+  stamp: { paddingBottom: SPACING.md, paddingTop: 0 },
 });

@@ -54,7 +54,7 @@ export function TransferFailure(props) {
         <Button key={button.label} {...button} />
       ))}
     >
-      <EmptyState icon={icon} title={title} message={message} />
+      <EmptyState stampText="Findling · Held up" icon={icon} title={title} message={message} />
     </ScrollScreen>
   );
 }

@@ -45,7 +45,7 @@ export function TransferProgress({ taskName, progress, actions }) {
 
   return (
     <ScrollScreen header={<TopBar leading="none" />}>
-      <EmptyState {...emptyStateProps}>
+      <EmptyState stampText="Findling · In transit" {...emptyStateProps}>
         <View style={styles.progress}>
           <ProgressBar progress={progress} label={emptyStateProps.title} />
           <AppText aria-hidden variant="label" isCentered>

@@ -17,8 +17,9 @@ const STAGE_COMPONENTS = {
   failure: TransferFailure,
 };
 
-export function TransferScreen() {
-  const [direction, setDirection] = useState('import');
+/** The `direction` parameter, 'import' or 'export', chooses the page that opens first. */
+export function TransferScreen({ route }) {
+  const [direction, setDirection] = useState(route.params?.direction ?? 'import');
   const { stage, actions } = useTransferFlow();
 
   // Android's back button and the iOS swipe close the stage first, as the top bar's button does.

@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import { ExportContents } from './ExportContents';
 import { ImportGuide } from './ImportGuide';
-import { StageHeading } from './StageHeading';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ScreenIntro } from '../../components/ScreenIntro';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TopBar } from '../../components/TopBar';
@@ -44,7 +44,7 @@ export function TransferStart({ direction, onDirectionChange, actions }) {
 
   return (
     <ScrollScreen header={<TopBar />} footer={footer} contentStyle={styles.content}>
-      <StageHeading label="Import and export" {...HEADINGS[direction]} />
+      <ScreenIntro label="Import and export" {...HEADINGS[direction]} />
       <SegmentedControl
         options={DIRECTION_OPTIONS}
         value={direction}
@@ -67,5 +67,5 @@ export function TransferStart({ direction, onDirectionChange, actions }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg },
+  content: { gap: SPACING.lg, paddingTop: SPACING.md },
 });

@@ -65,6 +65,22 @@ test('skips only the rows whose letters are not valid UTF-8, and says so', () =>
   });
 });
 
+test('names a list whose own description is not valid UTF-8', () => {
+  const bytes = Buffer.from('Cafés\nTitle,Note,URL\nTasca,,https://example.com/', 'latin1');
+
+  expect(parseImportFile({ fileName: 'Porto.csv', bytes }).notices).toEqual([
+    expect.stringContaining('“Porto” can’t be read'),
+  ]);
+});
+
+test('says when a bookmarks file ends early', () => {
+  const [text] = readFixtureText('bookmarks.html').split('<DD>');
+
+  expect(parseImportFile(createTextFile('bookmarks.html', text)).notices).toEqual([
+    expect.stringContaining('ends early'),
+  ]);
+});
+
 test('splits a list of over 500 entries, in order', () => {
   const { items, collections } = parseImportFile(createPocketFile(1001));
   const itemIds = items.map((item) => item.id);
