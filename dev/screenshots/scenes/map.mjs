@@ -1,0 +1,107 @@
+import { SAMPLE_POSITIONS } from '../../preview/conditions.mjs';
+import { waitForStablePage } from '../stablePage.mjs';
+
+async function findMapFrame(page) {
+  const frameElement = await page.locator('iframe[title="Map"]:visible').last().elementHandle();
+  return frameElement.contentFrame();
+}
+
+async function tapMarker(page, name) {
+  const frame = await findMapFrame(page);
+  await frame.getByRole('button', { name }).first().click();
+  await waitForStablePage(frame);
+}
+
+/** Zooms with Leaflet's keyboard shortcut, one level per key press. */
+async function zoomOut(page, levelCount) {
+  const frame = await findMapFrame(page);
+  for (let level = 0; level < levelCount; level += 1) {
+    await frame.locator('#map').press('-');
+    await frame.locator('.leaflet-zoom-anim').waitFor({ state: 'detached' });
+    await waitForStablePage(frame);
+  }
+}
+
+function defineScene(name, { prepare, ...options } = {}) {
+  return {
+    name: `map-${name}`,
+    login: 'ana',
+    ...options,
+    async prepare(helpers) {
+      await helpers.tapControl('Map');
+      await waitForStablePage(await findMapFrame(helpers.page));
+      await prepare?.(helpers);
+    },
+  };
+}
+
+function tapControls(...names) {
+  return async ({ tapControl }) => {
+    for (const name of names) await tapControl(name);
+  };
+}
+
+function openPlaceCard(...names) {
+  return async (helpers) => {
+    await tapControls(...names)(helpers);
+    await helpers.scrollDown(1000);
+  };
+}
+
+const openPinEditor = tapControls('No pin', 'Add pin for');
+
+export const scenes = [
+  defineScene('street', { isNarrowToo: true }),
+  defineScene('country', { prepare: ({ page }) => zoomOut(page, 9) }),
+  defineScene('world', { prepare: tapControls('Show all places') }),
+  defineScene('pin-card', {
+    isNarrowToo: true,
+    prepare: ({ page }) => tapMarker(page, 'Café da Esquina'),
+  }),
+  defineScene('list', { prepare: tapControls('Near me') }),
+  defineScene('unpinned', { prepare: tapControls('No pin') }),
+  defineScene('circle', { prepare: tapControls('My circle') }),
+  defineScene('long-text', {
+    login: 'long',
+    isNarrowToo: true,
+    prepare: ({ page }) => tapMarker(page, 'Pin'),
+  }),
+  defineScene('permission-blocked', {
+    isNarrowToo: true,
+    conditions: { locationPermission: 'blocked' },
+  }),
+  defineScene('services-off', { conditions: { hasLocationServices: false } }),
+  defineScene('empty', {
+    login: 'empty',
+    isNarrowToo: true,
+    conditions: { locationPermission: 'askable' },
+  }),
+  defineScene('circle-empty', { login: 'empty', prepare: tapControls('My circle') }),
+  defineScene('detail-near', { isNarrowToo: true, prepare: openPlaceCard('Tasca do Largo') }),
+  defineScene('detail-far', {
+    conditions: { position: SAMPLE_POSITIONS.Porto },
+    prepare: openPlaceCard('Jardim do Torel'),
+  }),
+  defineScene('detail-unpinned', {
+    isNarrowToo: true,
+    prepare: openPlaceCard('No pin', 'The bookshop with the cat'),
+  }),
+  defineScene('collection', {
+    isNarrowToo: true,
+    prepare: tapControls('Library', 'Collections', 'Lisbon, slowly', 'Show on map'),
+  }),
+  defineScene('pin-editor', {
+    isNarrowToo: true,
+    async prepare(helpers) {
+      await openPinEditor(helpers);
+      await helpers.fillField('Coordinates or a map link', '38.7140, -9.1370');
+    },
+  }),
+  defineScene('pin-editor-error', {
+    async prepare(helpers) {
+      await openPinEditor(helpers);
+      await helpers.fillField('Coordinates or a map link', 'next to the tram stop');
+      await helpers.page.keyboard.press('Enter');
+    },
+  }),
+];

@@ -1,0 +1,68 @@
+import { FlatList } from 'react-native';
+
+import { PlaceRow } from './PlaceRow';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { SectionHeader } from '../../components/SectionHeader';
+import { formatDistance } from '../../domain/map/format';
+import { getDistanceMeters } from '../../domain/map/geodesy';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDevice } from '../../hooks/useRuntime';
+import { useStyles } from '../../theme/useStyles';
+
+/** Two rows and the top of a third. */
+const LIST_MAX_HEIGHT = 150;
+
+/** The pressed pin's place, or all the places that share its spot. */
+export function PinCard({ places, position, onClose }) {
+  const styles = useStyles(createStyles);
+  const isMetric = useDevice().system.usesMetricUnits();
+  const [place] = places;
+  const isSingle = places.length === 1;
+  const title = isSingle ? place.title : `${places.length} places here`;
+  const closeButton = (
+    <IconButton icon="close" label="Close card" variant="plain" onPress={onClose} />
+  );
+  useAnnouncement(title);
+
+  return (
+    <Card isPadded={false} label="Selected pin" style={styles.card}>
+      {isSingle ? (
+        <PlaceRow
+          place={place}
+          detail={
+            position
+              ? `${formatDistance(getDistanceMeters(position, place), isMetric)} away`
+              : undefined
+          }
+          comment={place.comment || place.address}
+          trailing={closeButton}
+          hasDivider={false}
+        />
+      ) : (
+        <>
+          <SectionHeader title={title} trailing={closeButton} style={styles.header} />
+          <FlatList
+            data={places}
+            renderItem={({ item }) => (
+              <PlaceRow place={item} thumbnailSize={40} hasDivider={false} />
+            )}
+            style={styles.list}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function createStyles({ colors, spacing }) {
+  return {
+    card: {
+      borderColor: colors.borderStrong,
+      boxShadow: `0 4px 18px ${colors.shadow}`,
+      paddingLeft: spacing.md,
+    },
+    header: { marginBottom: -spacing.sm },
+    list: { maxHeight: LIST_MAX_HEIGHT, paddingRight: spacing.md },
+  };
+}

@@ -1,0 +1,42 @@
+import { useWindowDimensions } from 'react-native';
+import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useViewport } from '../../components/map/useViewport';
+import { useLayoutHeight } from '../../hooks/useLayoutHeight';
+import { SIZES, SPACING } from '../../theme/metrics';
+
+/** The sheet's header, its chips, two rows and the top of a third. */
+const MAX_PEEK_HEIGHT = 292;
+const MAX_PEEK_FRACTION = 0.42;
+
+/** Measures the Map tab. The viewport's insets are the top controls and the resting sheet. */
+export function useMapLayout() {
+  const { width, height } = useWindowDimensions();
+  const safeArea = useSafeAreaInsets();
+  const [controlsHeight, handleControlsLayout] = useLayoutHeight();
+  const paddingTop = safeArea.top + SPACING.md;
+  const estimatedHeight = height - SIZES.tabBar - safeArea.bottom;
+  const peekHeight = Math.round(Math.min(MAX_PEEK_HEIGHT, estimatedHeight * MAX_PEEK_FRACTION));
+
+  const [viewport, handleLayout] = useViewport(
+    { width, height: estimatedHeight },
+    { top: controlsHeight || paddingTop + SIZES.touchTarget, bottom: peekHeight },
+  );
+
+  // What rests on the sheet follows it down, and is covered when it goes up.
+  const peekPosition = viewport.height - peekHeight;
+  const sheetPosition = useSharedValue(peekPosition);
+  const followSheetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(0, sheetPosition.get() - peekPosition) }],
+  }));
+
+  return {
+    viewport,
+    sheetPosition,
+    controlsStyle: { paddingTop },
+    aboveSheetStyle: [{ bottom: peekHeight }, followSheetStyle],
+    handleLayout,
+    handleControlsLayout,
+  };
+}

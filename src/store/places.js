@@ -1,0 +1,40 @@
+import memoizeOne from 'memoize-one';
+
+import { selectFolloweeIds } from './relations';
+import { listCollectionItems, listLiveRows, memoizeByIdentity } from './selectors';
+import { isPlaceKind } from '../../functions/shared/kinds';
+import { isLiveRow } from '../domain/rows';
+
+function isPlace(item) {
+  return isPlaceKind(item.kind);
+}
+
+const listPlaces = memoizeByIdentity((itemTable) => listLiveRows(itemTable).filter(isPlace));
+
+const listCollectionPlaces = memoizeOne((collection, itemTable) =>
+  listCollectionItems(collection, itemTable).filter(isPlace),
+);
+
+// An unfollow made offline hides that person's places before the next sync purges them.
+const listFollowedPlaces = memoizeOne((circleItemTable, followeeIds) =>
+  listPlaces(circleItemTable).filter((place) => followeeIds.has(place.ownerId)),
+);
+
+/** Returns the user's or a followed person's collection, or undefined once it is gone. */
+export function selectMapCollection(tables, collectionId) {
+  const collection =
+    tables.collections.get(collectionId) ?? tables.circleCollections.get(collectionId);
+  return isLiveRow(collection) ? collection : undefined;
+}
+
+/** Returns the places of `collectionId` if it exists, else those of `scope`: 'mine' or 'circle'. */
+export function selectPlaces(tables, { scope = 'mine', collectionId } = {}) {
+  const collection = selectMapCollection(tables, collectionId);
+  if (collection) {
+    const isOwn = tables.collections.has(collectionId);
+    return listCollectionPlaces(collection, isOwn ? tables.items : tables.circleItems);
+  }
+  return scope === 'mine'
+    ? listPlaces(tables.items)
+    : listFollowedPlaces(tables.circleItems, selectFolloweeIds(tables));
+}
