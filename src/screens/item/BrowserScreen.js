@@ -100,7 +100,7 @@ function PageError({ url, onRetry }) {
     ? {
         icon: 'cloud-offline-outline',
         title: 'You’re offline.',
-        message: 'This page needs a connection. The link will keep.',
+        message: 'This page needs a connection. Try again when you’re back online.',
       }
     : {
         title: 'That page didn’t load.',

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { ItemGoneScreen } from './ItemGoneScreen';
@@ -38,9 +38,8 @@ export function EditItemScreen({ route }) {
 }
 
 function ItemForm({ item, isDeleted }) {
-  const { control, dirtyFields, submitForm, isSaving } = useItemForm(item);
-  const kind = useWatch({ control, name: 'kind' });
-  const hasAddressField = Boolean(isPlaceKind(kind) || item.address || dirtyFields.address);
+  const { control, values, submitForm, isSaving } = useItemForm(item);
+  const hasAddressField = Boolean(isPlaceKind(values.kind) || item.address || values.address);
 
   const footer = isDeleted ? (
     <Banner
@@ -63,7 +62,7 @@ function ItemForm({ item, isDeleted }) {
         render={({ field }) => (
           <ItemPhotoField
             itemId={item.id}
-            kind={kind}
+            kind={values.kind}
             imageUri={field.value}
             onChange={field.onChange}
           />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { CollectItemsSheet } from '../../components/collections/CollectItemsSheet';
@@ -10,11 +10,15 @@ import { useAction } from '../../hooks/useAction';
 import { updateItems } from '../../store/items';
 import { SPACING } from '../../theme/metrics';
 
+/** On a narrower phone the three buttons share a row only without icons. */
+const ICONS_MIN_WINDOW_WIDTH = 375;
+
 /** Collect, Write note and the done marker of the user's own item. */
 export function ItemActions({ item }) {
   const account = useAccount();
   const navigation = useNavigation();
   const [isCollecting, setIsCollecting] = useState(false);
+  const hasIcons = useWindowDimensions().width >= ICONS_MIN_WINDOW_WIDTH;
   const isDone = item.doneAt !== null;
   const buttonProps = { variant: 'secondary', size: 'small', style: styles.button };
 
@@ -28,13 +32,13 @@ export function ItemActions({ item }) {
       <Button
         {...buttonProps}
         label="Collect"
-        icon="albums-outline"
+        icon={hasIcons && 'albums-outline'}
         onPress={() => setIsCollecting(true)}
       />
       <Button
         {...buttonProps}
         label="Write note"
-        icon="create-outline"
+        icon={hasIcons && 'create-outline'}
         onPress={() => navigation.navigate('NoteComposer', { itemId: item.id })}
       />
       {item.kind in DONE_LABELS && (

@@ -1,29 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
+import { CoverArt } from './CoverArt';
 import { ImageFade } from '../../components/ImageFade';
 import { ImageWithFallback } from '../../components/ImageWithFallback';
 import { getImageUri, useThumbnail } from '../../components/items/useThumbnail';
+import { StatusBarScrim } from '../../components/StatusBarScrim';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { useDevice } from '../../hooks/useRuntime';
-import { DARK_COLORS } from '../../theme/colors';
 
-const STATUS_BAR_SCRIM_COLORS = [DARK_COLORS.imageOverlay, DARK_COLORS.backgroundTransparent];
+/** Kinds whose image has lettering, which a crop would cut. */
+const COVER_ART_KINDS = ['film', 'book', 'song'];
+const HEIGHT_RATIOS = { regular: 0.39, coverArt: 0.47, photo: 0.56 };
+
+function hasCoverArt({ kind, imageUrl, localImagePath }) {
+  return COVER_ART_KINDS.includes(kind) && Boolean(imageUrl || localImagePath);
+}
+
+export function useItemHeroHeight(item) {
+  const { height } = useWindowDimensions();
+  if (item.kind === 'photo') return Math.round(height * HEIGHT_RATIOS.photo);
+  return Math.round(height * (hasCoverArt(item) ? HEIGHT_RATIOS.coverArt : HEIGHT_RATIOS.regular));
+}
 
 /** The item's image, which opens the viewer, or its kind's gradient. */
-export function ItemHero({ item, height }) {
+export function ItemHero({ item }) {
   const navigation = useNavigation();
+  const height = useItemHeroHeight(item);
   const thumbnail = useThumbnail(item);
   const imageUri = getImageUri(useDevice(), item);
+  const HeroImage = hasCoverArt(item) ? CoverArt : CroppedImage;
 
-  // The list has already cached the thumbnail, which shows until the full image loads, and offline.
   const image = (
-    <Thumbnail {...thumbnail} size={null} radius={0} iconSize={64} style={{ height }}>
-      {imageUri !== thumbnail.imageUri && <ImageWithFallback uri={imageUri} />}
-      {imageUri && <LinearGradient colors={STATUS_BAR_SCRIM_COLORS} style={styles.scrim} />}
-      <ImageFade />
+    <Thumbnail
+      id={item.id}
+      kind={item.kind}
+      size={null}
+      radius={0}
+      iconSize={64}
+      style={{ height }}
+    >
+      <HeroImage imageUri={imageUri} thumbnailUri={thumbnail.imageUri} height={height} />
     </Thumbnail>
   );
 
@@ -38,6 +56,14 @@ export function ItemHero({ item, height }) {
   );
 }
 
-const styles = StyleSheet.create({
-  scrim: { height: 110, left: 0, position: 'absolute', right: 0, top: 0 },
-});
+// The list has already cached the thumbnail, which shows until the full image loads, and offline.
+function CroppedImage({ imageUri, thumbnailUri }) {
+  return (
+    <>
+      {thumbnailUri !== imageUri && <ImageWithFallback uri={thumbnailUri} />}
+      <ImageWithFallback uri={imageUri} />
+      {imageUri && <StatusBarScrim />}
+      <ImageFade />
+    </>
+  );
+}

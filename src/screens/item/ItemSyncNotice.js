@@ -23,15 +23,18 @@ export function PendingItemNotice({ item }) {
   const { isOffline, isSessionExpired } = useSyncStatus();
   const bannerProps = { tone: 'warning', icon: 'time-outline' };
 
-  if (isOffline)
+  if (isOffline) {
     return (
       <Banner {...bannerProps} message="Saved on this phone. It syncs when you’re back online." />
     );
-  if (isSessionExpired)
+  }
+  if (isSessionExpired) {
     return (
       <Banner {...bannerProps} message="Saved on this phone. It syncs when you sign in again." />
     );
-  if (item.hasPendingPhoto)
+  }
+  if (item.hasPendingPhoto) {
     return <Banner {...bannerProps} message="Saved on this phone. Its photo is uploading." />;
+  }
   return null;
 }

@@ -96,8 +96,9 @@ function OpenButton({ item }) {
   const navigation = useNavigation();
   const openInMaps = useOpenInMaps(item);
 
-  if (!item.url)
+  if (!item.url) {
     return <Button label="Open in maps" trailingIcon="map-outline" onPress={openInMaps} />;
+  }
   return (
     <Button
       label="Open link"

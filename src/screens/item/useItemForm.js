@@ -1,6 +1,6 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
 import {
@@ -45,18 +45,14 @@ export function useItemForm(item) {
   const account = useAccount();
   const goBack = useGoBack();
   const [defaultValues] = useState(() => getFormValues(account.device, item));
-  const { control, formState, handleSubmit } = useForm({
-    defaultValues,
-    resolver,
-    mode: 'onChange',
-  });
-  const { dirtyFields, isDirty } = formState;
-  const allowLeaving = useDiscardGuard(isDirty);
+  const { control, handleSubmit } = useForm({ defaultValues, resolver, mode: 'onChange' });
+  const values = useWatch({ control });
+  // formState.dirtyFields is published only after validation, too late for the discard guard.
+  const changedNames = Object.keys(values).filter((name) => values[name] !== defaultValues[name]);
+  const allowLeaving = useDiscardGuard(changedNames.length > 0);
 
-  async function saveChanges(values) {
-    const changes = Object.fromEntries(
-      Object.entries(values).filter(([name]) => dirtyFields[name]),
-    );
+  async function saveChanges(parsedValues) {
+    const changes = Object.fromEntries(changedNames.map((name) => [name, parsedValues[name]]));
     await updateItemWithPhoto(account, item.id, changes);
     allowLeaving();
     goBack();
@@ -64,5 +60,5 @@ export function useItemForm(item) {
 
   const [submitForm, isSaving] = useAction(() => handleSubmit(saveChanges)());
 
-  return { control, dirtyFields, submitForm, isSaving };
+  return { control, values, submitForm, isSaving };
 }

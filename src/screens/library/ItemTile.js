@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -12,21 +11,15 @@ import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { isFoundByOther } from '../../domain/items';
 import { formatRelativeDay } from '../../domain/timeLabels';
-import { DARK_COLORS } from '../../theme/colors';
 import { KIND_ICONS, KIND_LABELS } from '../../theme/kinds';
 import { RADII } from '../../theme/metrics';
 import { useStyles } from '../../theme/useStyles';
-
-const SCRIM_COLORS = [
-  DARK_COLORS.backgroundTransparent,
-  DARK_COLORS.backdrop,
-  DARK_COLORS.backdrop,
-];
 
 /** An item in the grid. A boolean `isSelected` makes it a checkbox. */
 export function ItemTile({ item, isSelected, ...touchableProps }) {
   const styles = useStyles(createStyles);
   const thumbnail = useThumbnail(item);
+  const hasImage = Boolean(thumbnail.imageUri);
   const isSelectable = isSelected !== undefined;
   useLinkInspection(item);
 
@@ -39,8 +32,14 @@ export function ItemTile({ item, isSelected, ...touchableProps }) {
         accessibilityHint={KIND_LABELS[item.kind]}
         {...touchableProps}
       >
-        <Thumbnail {...thumbnail} size={null} radius={RADII.card} iconSize={0} style={styles.cover}>
-          {thumbnail.imageUri ? <ImageCaption item={item} /> : <TextCover item={item} />}
+        <Thumbnail
+          {...thumbnail}
+          size={null}
+          radius={RADII.card}
+          iconSize={hasImage ? 32 : 0}
+          style={styles.cover}
+        >
+          {!hasImage && <TextCover item={item} />}
           {isSelected && <View style={styles.selectedBorder} />}
           {isSelectable && (
             <SelectionMark
@@ -49,6 +48,11 @@ export function ItemTile({ item, isSelected, ...touchableProps }) {
             />
           )}
         </Thumbnail>
+        {hasImage && (
+          <AppText variant="button" numberOfLines={2} style={styles.title}>
+            {item.title}
+          </AppText>
+        )}
       </Touchable>
       <View style={styles.metaRow}>
         <AppText variant="label" numberOfLines={1} style={styles.meta}>
@@ -58,18 +62,6 @@ export function ItemTile({ item, isSelected, ...touchableProps }) {
         <ItemStatus item={item} iconSize={14} />
       </View>
     </View>
-  );
-}
-
-function ImageCaption({ item }) {
-  const styles = useStyles(createStyles);
-
-  return (
-    <LinearGradient colors={SCRIM_COLORS} style={styles.caption}>
-      <AppText variant="button" weight="bold" tone="onImage" numberOfLines={2}>
-        {item.title}
-      </AppText>
-    </LinearGradient>
   );
 }
 
@@ -98,15 +90,7 @@ function createStyles({ colors, radii, spacing }) {
   return {
     tile: { paddingVertical: spacing.sm },
     cover: { aspectRatio: 167 / 196 },
-    caption: {
-      bottom: 0,
-      left: 0,
-      padding: spacing.md,
-      paddingRight: 36,
-      paddingTop: spacing.xxl,
-      position: 'absolute',
-      right: 0,
-    },
+    title: { marginBottom: -spacing.xs, marginTop: spacing.sm },
     textCover: { ...fill, justifyContent: 'space-between', padding: 14 },
     coverTitle: { lineHeight: 25 },
     selectedBorder: {

@@ -17,10 +17,12 @@ export function LibraryEmptyState({ filter, placeCount, onFilterChange }) {
   const navigation = useNavigation();
   const { isRestoring } = useSyncStatus();
 
-  if (hasSearchQuery(filter))
+  if (hasSearchQuery(filter)) {
     return <NoSearchResults filter={filter} onFilterChange={onFilterChange} />;
-  if (filter.kind || filter.isNotDoneOnly)
+  }
+  if (filter.kind || filter.isNotDoneOnly) {
     return <NoFilterResults filter={filter} onFilterChange={onFilterChange} />;
+  }
   if (isRestoring) return <SkeletonRows />;
   if (placeCount > 0) {
     return (

@@ -5,14 +5,14 @@ import { IconButton } from '../../components/IconButton';
 import { SyncStatusPill } from '../../components/items/SyncStatusPill';
 import { TabHeader } from '../../components/TabHeader';
 import { formatCount } from '../../domain/formatCount';
-import { useTables } from '../../hooks/useAccount';
+import { useTablesWhileFocused } from '../../hooks/useTablesWhileFocused';
 import { selectLibraryItems } from '../../store/library';
 import { listLiveRows } from '../../store/selectors';
 
 const TITLE_PROPS = { title: 'Your library.', accent: 'library.' };
 
 export function SavesHeader() {
-  const saveCount = useTables((tables) => selectLibraryItems(tables).saves.length);
+  const saveCount = useTablesWhileFocused((tables) => selectLibraryItems(tables).saves.length);
 
   return (
     <TabHeader
@@ -25,7 +25,9 @@ export function SavesHeader() {
 
 export function CollectionsHeader() {
   const navigation = useNavigation();
-  const collectionCount = useTables((tables) => listLiveRows(tables.collections).length);
+  const collectionCount = useTablesWhileFocused(
+    (tables) => listLiveRows(tables.collections).length,
+  );
 
   return (
     <TabHeader

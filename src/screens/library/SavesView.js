@@ -6,15 +6,15 @@ import { LibraryFilters } from './LibraryFilters';
 import { LibraryList } from './LibraryList';
 import { LibraryNotices } from './LibraryNotices';
 import { EMPTY_LIBRARY_FILTER, listLibrarySections } from '../../domain/library';
-import { useTables } from '../../hooks/useAccount';
+import { useTablesWhileFocused } from '../../hooks/useTablesWhileFocused';
 import { selectLibraryItems } from '../../store/library';
 import { listLiveRows } from '../../store/selectors';
 import { SPACING } from '../../theme/metrics';
 
 /** The Saves segment: its filters, above the matching rows or an empty state. */
 export function SavesView({ selection }) {
-  const { saves, places } = useTables(selectLibraryItems);
-  const collections = useTables((tables) => listLiveRows(tables.collections));
+  const { saves, places } = useTablesWhileFocused(selectLibraryItems);
+  const collections = useTablesWhileFocused((tables) => listLiveRows(tables.collections));
   const [filter, setFilter] = useState(EMPTY_LIBRARY_FILTER);
   const hasItems = saves.length + places.length > 0;
   // The field and the chips show a change at once, and the list follows in a later render.

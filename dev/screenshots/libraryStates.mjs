@@ -1,0 +1,46 @@
+// States of the local database that no tap can reach.
+
+/** Sets the `syncState` of the item with `title`. */
+export function setItemSyncState(page, title, syncState) {
+  return page.evaluate(
+    (fields) =>
+      window.runtime.session.store.getState().account.database.write((batch) => {
+        const item = [...batch.tables.items.values()].find((row) => row.title === fields.title);
+        batch.putRow('items', { ...item, ...fields });
+      }),
+    { title, syncState },
+  );
+}
+
+/** Removes the items of every kind except `keptKinds` from the phone. */
+export function removeLocalItems(page, keptKinds = []) {
+  return page.evaluate(
+    (kinds) =>
+      window.runtime.session.store.getState().account.database.write((batch) => {
+        for (const { id, kind } of batch.tables.items.values()) {
+          if (!kinds.includes(kind)) batch.deleteRow('items', id);
+        }
+      }),
+    keptKinds,
+  );
+}
+
+/** Stops sync partway through the first pull. */
+export function suspendRestore(page) {
+  return page.evaluate(async () => {
+    const { database, sync } = window.runtime.session.store.getState().account;
+    sync.stop();
+    await database.write((batch) => batch.deleteRow('cursors', 'items'));
+    sync.store.setState({ restoreProgress: { restoredCount: 500, totalCount: 1200 } });
+  });
+}
+
+export function showCorruptionNotice(page) {
+  return page.evaluate(() =>
+    window.runtime.session.store
+      .getState()
+      .account.database.write((batch) =>
+        batch.putRow('values', { id: 'hasCorruptionNotice', value: true }),
+      ),
+  );
+}
