@@ -20,6 +20,7 @@ const settingsSchema = v.object(
     FINDLING_PRIVACY_URL: httpsUrlSchema,
     FINDLING_CONTACT_EMAIL: v.pipe(v.string(), v.email('must be an email address')),
     FINDLING_STREET_TILE_URL_TEMPLATE: v.optional(tileUrlTemplateSchema),
+    FINDLING_STREET_TILE_ATTRIBUTION: v.optional(v.string()),
   },
   'is not set',
 );
@@ -44,6 +45,7 @@ export function readConfig() {
     },
     functionsUrl: `https://us-central1-${projectId}.cloudfunctions.net`,
     streetTileUrlTemplate: settings.FINDLING_STREET_TILE_URL_TEMPLATE,
+    streetTileAttribution: settings.FINDLING_STREET_TILE_ATTRIBUTION,
     operator: {
       termsUrl: settings.FINDLING_TERMS_URL,
       privacyUrl: settings.FINDLING_PRIVACY_URL,

@@ -21,11 +21,17 @@ test('builds the config from the settings that .env.example lists', () => {
   });
 });
 
-test('includes the street tile URL template when it is set', () => {
-  const template = 'https://tiles.findling.example/{z}/{x}/{y}.png';
-  Constants.expoConfig = buildExpoConfig({ FINDLING_STREET_TILE_URL_TEMPLATE: template });
+test.each([
+  [
+    'FINDLING_STREET_TILE_URL_TEMPLATE',
+    'streetTileUrlTemplate',
+    'https://tiles.example/{z}/{x}/{y}',
+  ],
+  ['FINDLING_STREET_TILE_ATTRIBUTION', 'streetTileAttribution', '© OpenStreetMap contributors'],
+])('passes the optional %s as %s', (name, configKey, value) => {
+  Constants.expoConfig = buildExpoConfig({ [name]: value });
 
-  expect(readConfig().streetTileUrlTemplate).toBe(template);
+  expect(readConfig()[configKey]).toBe(value);
 });
 
 test('names every missing setting', () => {
