@@ -8,8 +8,8 @@ Object.assign(process.env, ADMIN_ENVIRONMENT);
 // would then be sent on it and fail. So no connection is reused.
 const nodeFetch = globalThis.nodeFetch ?? fetch;
 http.globalAgent.keepAlive = false;
-globalThis.fetch = function fetchWithoutKeepAlive(url, options) {
-  const headers = new Headers(options?.headers);
+globalThis.fetch = function fetchWithoutKeepAlive(resource, options) {
+  const headers = new Headers(options?.headers ?? resource.headers);
   headers.set('Connection', 'close');
-  return nodeFetch(url, { ...options, headers });
+  return nodeFetch(resource, { ...options, headers });
 };
