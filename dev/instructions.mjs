@@ -15,7 +15,7 @@ export async function printInstructions(host) {
 
   const lines = [
     '',
-    `Browser preview  http://localhost:${PORTS.preview}`,
+    `Browser preview  http://localhost:${PORTS.preview} (the first load takes a minute)`,
     `Phone            ${metroUrl} in a development build`,
     '',
     'Test logins (any other address starts a new account):',

@@ -1,24 +1,14 @@
 // `npm run dev [-- --localhost]`. With --localhost, nothing listens on the local network.
 import { parseArgs } from 'node:util';
 
-import { lanNetwork } from 'lan-network';
-
 import { findLoginCode } from './backend/inbox.js';
 import { runWithLocalBackend } from './backend/localBackend.mjs';
 import { checkPortsAreFree, runScript, SetupError } from './backend/prerequisites.mjs';
-import { LOOPBACK_HOST, PORTS } from './backend/settings.js';
+import { PORTS } from './backend/settings.js';
 import { printInstructions } from './instructions.mjs';
 import { startMetroServer } from './metroServer.mjs';
+import { chooseNetwork } from './network.js';
 import { seedAccounts } from './seed/seed.mjs';
-
-async function chooseNetwork() {
-  const { values } = parseArgs({ options: { localhost: { type: 'boolean' } } });
-  if (values.localhost) {
-    return { listenHost: LOOPBACK_HOST, phoneHost: LOOPBACK_HOST, hostOption: '--localhost' };
-  }
-  const { address } = await lanNetwork({ noDhcp: true });
-  return { listenHost: '0.0.0.0', phoneHost: address, hostOption: '--lan' };
-}
 
 function printMail(mail) {
   const loginCode = findLoginCode(mail);
@@ -54,7 +44,8 @@ async function serveApp({ phoneHost, hostOption }, emulators) {
 }
 
 await runScript(async () => {
-  const network = await chooseNetwork();
+  const { values } = parseArgs({ options: { localhost: { type: 'boolean' } } });
+  const network = await chooseNetwork({ isLocalhostOnly: values.localhost });
   await checkPortsAreFree(['metro', 'preview'], network.listenHost);
   console.log('Starting the emulators, the sample data and Metro…');
   await runWithLocalBackend((emulators) => serveApp(network, emulators), {

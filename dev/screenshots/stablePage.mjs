@@ -26,19 +26,31 @@ async function waitForIdleDocument({ idleDurationMs, timeoutMs }) {
     return document.fonts.status === 'loaded' && ![...document.images].some(isLoadingInViewport);
   }
 
+  // The timer covers an off-screen iframe, which gets no animation frames.
+  function waitForNextFrame() {
+    return new Promise((resolve) => {
+      requestAnimationFrame(resolve);
+      setTimeout(resolve, 1000);
+    });
+  }
+
   // Consecutive frames are counted, because a busy machine can spend idleDurationMs on one.
   let idleFrameCount = 0;
   while (idleFrameCount < 3 && performance.now() < deadline) {
-    await new Promise(requestAnimationFrame);
+    await waitForNextFrame();
     idleFrameCount = isIdle() ? idleFrameCount + 1 : 0;
   }
   observer.disconnect();
 }
 
-/** Resolves when fonts and visible images have loaded and the DOM has stopped changing. */
-export function waitForStablePage(page) {
-  return page.evaluate(waitForIdleDocument, {
-    idleDurationMs: IDLE_DURATION_MS,
-    timeoutMs: TIMEOUT_MS,
-  });
+/** Resolves when, in every frame, fonts and visible images have loaded and the DOM is unchanged. */
+export async function waitForStablePage(page) {
+  const options = { idleDurationMs: IDLE_DURATION_MS, timeoutMs: TIMEOUT_MS };
+  await page.evaluate(waitForIdleDocument, options);
+  for (const iframe of await page.locator('iframe:visible').elementHandles()) {
+    const frame = await iframe.contentFrame();
+    await frame?.evaluate(waitForIdleDocument, options).catch((error) => {
+      if (!frame.isDetached()) throw error;
+    });
+  }
 }
