@@ -7,7 +7,6 @@ import { useBackHandler } from '../hooks/useBackHandler';
 import { DURATIONS_MS } from '../theme/metrics';
 import { useStyles } from '../theme/useStyles';
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
 const FADE_IN = FadeIn.duration(DURATIONS_MS.fast);
 const FADE_OUT = FadeOut.duration(DURATIONS_MS.fast);
 
@@ -67,7 +66,7 @@ function OverlayLayer({ isTopLayer, onDismiss, exiting, navigation, route, child
 
   function handleBackdropPress() {
     // The second press of a double tap on the opening control lands on the backdrop.
-    if (performance.now() - openedAtMsRef.current > DOUBLE_TAP_INTERVAL_MS) onDismiss();
+    if (performance.now() - openedAtMsRef.current > DURATIONS_MS.doubleTap) onDismiss();
   }
 
   return (

@@ -9,7 +9,6 @@ const resolver = valibotResolver(collectionFormSchema);
 export function useCollectionForm(collection) {
   return useForm({
     resolver,
-    mode: 'onChange',
     defaultValues: {
       title: collection?.title ?? '',
       description: collection?.description ?? '',

@@ -87,6 +87,6 @@ function formatEntryCounts(collection, items) {
 const styles = StyleSheet.create({
   body: { gap: SPACING.lg, paddingHorizontal: SPACING.screen, paddingTop: SPACING.lg },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginBottom: SPACING.xs },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.md },
   editButton: { justifyContent: 'flex-end' },
 });

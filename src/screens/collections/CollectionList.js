@@ -6,8 +6,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { CollectionListCard } from '../../components/collections/CollectionListCard';
 import { EmptyState } from '../../components/EmptyState';
 import { SkeletonRows } from '../../components/SkeletonRows';
-import { useTables } from '../../hooks/useAccount';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useTablesWhileFocused } from '../../hooks/useTablesWhileFocused';
 import { listLiveRows } from '../../store/selectors';
 import { SPACING } from '../../theme/metrics';
 
@@ -17,7 +17,7 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
 /** The body of Library's second segment. */
 export function CollectionList() {
   const listRef = useRef(null);
-  const collections = useTables((tables) => listLiveRows(tables.collections));
+  const collections = useTablesWhileFocused((tables) => listLiveRows(tables.collections));
   useScrollToTop(listRef);
 
   if (collections.length === 0) {
@@ -41,7 +41,7 @@ export function CollectionList() {
 
 const OwnCollectionCard = memo(function OwnCollectionCard({ collection }) {
   const navigation = useNavigation();
-  const itemTable = useTables((tables) => tables.items);
+  const itemTable = useTablesWhileFocused((tables) => tables.items);
 
   return (
     <CollectionListCard
@@ -67,7 +67,7 @@ function NoCollections() {
       message={
         isRestoring
           ? 'Collections you made before will appear when you’re back online.'
-          : 'A trip, a mood, a year of reading. Mix places, films, books and songs, for yourself or for your followers.'
+          : 'A trip, a mood, a year of reading. Keep it to yourself, or show it to your followers.'
       }
       action={{
         label: 'Create a collection',

@@ -11,10 +11,9 @@ import { useRemoveEntries } from '../../components/collections/useRemoveEntries'
 import { isHiddenEntry } from '../../domain/collections';
 import { useAction } from '../../hooks/useAction';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
-import { SIZES } from '../../theme/metrics';
+import { DURATIONS_MS, SIZES } from '../../theme/metrics';
 
 const RENDERED_VIEWPORT_COUNT = 9;
-const DOUBLE_TAP_INTERVAL_MS = 350;
 const PAN_ACTIVATION_POINTS = 8;
 // The library's default makes the dragged row translucent.
 const CELL_ANIMATIONS = { opacity: 1 };
@@ -38,7 +37,7 @@ export function EntryList({ collection, items, header, isEditing, scrollOffset, 
   const removeItems = useRemoveEntries();
   const [removeItem] = useAction((itemId) => removeItems(collection, [itemId]));
   // The second press of a double tap would land on the button of the row that moved up.
-  const removeItemOnce = useThrottledCallback(removeItem, DOUBLE_TAP_INTERVAL_MS, {
+  const removeItemOnce = useThrottledCallback(removeItem, DURATIONS_MS.doubleTap, {
     trailing: false,
   });
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));

@@ -32,7 +32,7 @@ export const EntryRow = memo(function EntryRow({
   const { width, fontScale } = useWindowDimensions();
   const isDragged = useIsActive();
   const startDrag = useStartDrag();
-  const meta = useEntryMeta({ item, index, isHidden });
+  const meta = useEntryMeta({ item, index, isHidden, isEditing });
   const hasThumbnail = !isEditing || width / fontScale >= EDITING_THUMBNAIL_MIN_WINDOW_WIDTH;
 
   const controls = isEditing ? (
@@ -110,18 +110,27 @@ function useStartDrag() {
   };
 }
 
-function useEntryMeta({ item, index, isHidden }) {
+/** "Only you" precedes the kind, because a narrow row truncates the end of the line. */
+function useEntryMeta({ item, index, isHidden, isEditing }) {
   const creditName = useCreditName(item);
-  const detail = isHidden ? (
-    <TextSpan tone="warning">Only you</TextSpan>
-  ) : (
-    isFoundByOther(item) && <CreditText>{creditName}</CreditText>
-  );
+  const hasCredit = isFoundByOther(item) && !isHidden && !isEditing;
 
   return (
     <>
-      {formatEntryNumber(index)} · {KIND_LABELS[item.kind]}
-      {detail && <> · {detail}</>}
+      {formatEntryNumber(index)}
+      {isHidden && (
+        <>
+          {' '}
+          · <TextSpan tone="warning">Only you</TextSpan>
+        </>
+      )}
+      {` · ${KIND_LABELS[item.kind]}`}
+      {hasCredit && (
+        <>
+          {' '}
+          · <CreditText>{creditName}</CreditText>
+        </>
+      )}
     </>
   );
 }
