@@ -7,6 +7,7 @@ import { clipboard } from './clipboard';
 import { files } from './files';
 import { haptics } from './haptics';
 import { location } from './location';
+import { createMap } from './map';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { photos } from './photos';
@@ -33,5 +34,6 @@ export function createDevice() {
     system: createSystem(),
     notifications: createNotifications(),
     WebPage,
+    map: createMap(),
   };
 }
