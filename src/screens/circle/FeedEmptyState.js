@@ -21,11 +21,7 @@ const NO_ACTIVITY_TEXTS = {
 };
 
 function isFeedLoaded(tables) {
-  return (
-    hasPulledRelations(tables) &&
-    tables.cursors.has(FEED_CURSOR_ID) &&
-    [...tables.feedRows.values()].every((row) => tables.people.has(row.actorId))
-  );
+  return hasPulledRelations(tables) && tables.cursors.has(FEED_CURSOR_ID);
 }
 
 export function FeedEmptyState() {

@@ -5,24 +5,36 @@ function hasCurrentSource(tables, feedRow) {
   return selectFeedSource(tables, feedRow)?.serverUpdatedAt >= feedRow.serverCreatedAt;
 }
 
+/** Returns `[tableName, ids]` pairs for the sources and actors that the phone lacks. */
+function listMissingIds(tables, feedRows) {
+  const unresolvedRows = feedRows.filter((row) => !hasCurrentSource(tables, row));
+  const sourceIdsByTable = Object.entries(FEED_SOURCE_TABLES).map(([type, tableName]) => [
+    tableName,
+    unresolvedRows.filter((row) => row.type === type).map((row) => row.refId),
+  ]);
+  const actorIds = feedRows.map((row) => row.actorId).filter((id) => !tables.people.has(id));
+  return [...sourceIdsByTable, ['people', actorIds]];
+}
+
 /**
  * Reads the documents that `feedRows` reference and the phone lacks, then the items that those
  * link to. Returns `[tableName, results]` pairs.
  */
 export async function fetchFeedSources(reader, tables, feedRows) {
-  const unresolvedRows = feedRows.filter((row) => !hasCurrentSource(tables, row));
-  const sourceResults = await Promise.all(
-    Object.entries(FEED_SOURCE_TABLES).map(async ([type, tableName]) => {
-      const ids = unresolvedRows.filter((row) => row.type === type).map((row) => row.refId);
-      return [tableName, await reader.fetchEach(tableName, ids)];
-    }),
+  const resultsByTable = await Promise.all(
+    listMissingIds(tables, feedRows).map(async ([tableName, ids]) => [
+      tableName,
+      await reader.fetchEach(tableName, ids),
+    ]),
   );
 
-  const fetchedRowsById = new Map(sourceResults.flatMap(([, results]) => results));
+  const fetchedTables = Object.fromEntries(
+    resultsByTable.map(([tableName, results]) => [tableName, new Map(results)]),
+  );
   const linkedItemIds = feedRows
     .map((row) =>
-      getFeedItemId(row, fetchedRowsById.get(row.refId) ?? selectFeedSource(tables, row)),
+      getFeedItemId(row, selectFeedSource(fetchedTables, row) ?? selectFeedSource(tables, row)),
     )
-    .filter((id) => id && !tables.circleItems.has(id) && !fetchedRowsById.has(id));
-  return [['circleItems', await reader.fetchEach('circleItems', linkedItemIds)], ...sourceResults];
+    .filter((id) => id && !tables.circleItems.has(id) && !fetchedTables.circleItems.has(id));
+  return [['circleItems', await reader.fetchEach('circleItems', linkedItemIds)], ...resultsByTable];
 }

@@ -29,7 +29,9 @@ export function createPeopleWorker(context) {
 
   const requestMissingProfiles = createSyncTask(context, () => {
     const personIds = [...selectReferencedPersonIds(database.getTables(), userId)];
-    return processInChunks(personIds.filter(isMissing), pullProfiles);
+    return processInChunks(personIds.filter(isMissing), (chunk) =>
+      pullProfiles(chunk.filter(isMissing)),
+    );
   });
 
   /** One count checks a whole chunk: a profile that was edited or deleted drops out of it. */

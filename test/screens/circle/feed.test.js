@@ -1,0 +1,157 @@
+import { fireEvent } from '@testing-library/react-native';
+
+import { CIRCLE_PAGE_SIZE } from '../../../functions/shared/limits';
+import { saveItems } from '../../../src/store/items';
+import {
+  BOOK_FIELDS,
+  createFollowingPhones,
+  publishBooks,
+  publishCollection,
+  publishItem,
+  publishItemEdit,
+  publishNote,
+  syncAfterFanOut,
+} from '../../support/circle';
+import { createSignedInPhone } from '../../support/phones';
+import { renderApp } from '../../support/renderApp';
+
+const OLD_BOOK_FIELDS = { ...BOOK_FIELDS, isImported: true };
+
+async function openCircle(phone) {
+  const app = renderApp(phone);
+  await app.pressTab('Circle');
+  return app;
+}
+
+function scrollFeed(app, offsetPoints) {
+  fireEvent.scroll(app.getByLabelText('Circle activity'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: offsetPoints },
+      contentSize: { width: 390, height: 3000 },
+      layoutMeasurement: { width: 390, height: 844 },
+    },
+  });
+}
+
+test('an empty Circle leads to Find people', async () => {
+  const app = await openCircle(await createSignedInPhone());
+
+  await app.pressButton('Find people to follow');
+
+  expect(await app.findByLabelText('Search by handle')).toBeOnTheScreen();
+});
+
+test('says so when followed people have shared nothing', async () => {
+  const { ana } = await createFollowingPhones();
+
+  const app = await openCircle(ana);
+
+  expect(await app.findByText('All quiet for now.')).toBeOnTheScreen();
+});
+
+test('opens with its rows in airplane mode after a restart', async () => {
+  const { ana, noor } = await createFollowingPhones();
+  await publishItem(noor);
+  await syncAfterFanOut(ana, 1);
+  await ana.killApp();
+  ana.device.network.setConnected(false);
+
+  const app = await openCircle(ana);
+
+  expect(await app.findByText(BOOK_FIELDS.title)).toBeOnTheScreen();
+});
+
+test('a double tap on Save to my library saves once', async () => {
+  const { ana, noor } = await createFollowingPhones({ isLive: true });
+  await publishItem(noor);
+  const app = await openCircle(ana);
+  const saveButton = await app.findByRole('button', { name: 'Save to my library' });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+
+  expect(await app.findByText('In your library')).toBeOnTheScreen();
+  expect(ana.getTables().items.size).toBe(1);
+});
+
+test('marks a thing that the user saved on their own', async () => {
+  const { ana, noor } = await createFollowingPhones({ isLive: true });
+  await saveItems(ana.account, [BOOK_FIELDS]);
+  await publishItem(noor, BOOK_FIELDS);
+
+  const app = await openCircle(ana);
+
+  expect(await app.findByText('In your library')).toBeOnTheScreen();
+});
+
+test('a collection row offers the added item', async () => {
+  const { ana, noor } = await createFollowingPhones({ isLive: true });
+  await publishCollection(noor, { items: [await publishItem(noor, OLD_BOOK_FIELDS)] });
+
+  const app = await openCircle(ana);
+
+  expect(await app.findByText(`@${noor.user.handle} added to Short novels`)).toBeOnTheScreen();
+  expect(app.getByRole('button', { name: 'Save to my library' })).toBeOnTheScreen();
+});
+
+test('a note offers its linked item', async () => {
+  const { ana, noor } = await createFollowingPhones({ isLive: true });
+  const note = await publishNote(noor, { itemId: (await publishItem(noor, OLD_BOOK_FIELDS)).id });
+
+  const app = await openCircle(ana);
+
+  expect(await app.findByText(note.body)).toBeOnTheScreen();
+  expect(app.getByRole('button', { name: 'Save to my library' })).toBeOnTheScreen();
+});
+
+test('a note appears without its private linked item', async () => {
+  const { ana, noor } = await createFollowingPhones({ isLive: true });
+  const item = await publishItem(noor, OLD_BOOK_FIELDS);
+  const note = await publishNote(noor, { itemId: item.id });
+  await publishItemEdit(noor, item, { isPrivate: true });
+  await syncAfterFanOut(ana, 1);
+
+  const app = await openCircle(ana);
+
+  expect(await app.findByText(note.body)).toBeOnTheScreen();
+  expect(app.queryByText(item.title)).toBeNull();
+});
+
+test('a new row waits until the user scrolls back to the top', async () => {
+  const { ana, noor } = await createFollowingPhones({ isLive: true });
+  await publishItem(noor);
+  const app = await openCircle(ana);
+  await app.findByText(BOOK_FIELDS.title);
+  scrollFeed(app, 40);
+
+  await publishItem(noor, { kind: 'film', title: 'Heat' });
+
+  await app.findByRole('button', { name: 'New finds' });
+  expect(app.queryByText('Heat')).toBeNull();
+  scrollFeed(app, 0);
+  expect(await app.findByText('Heat')).toBeOnTheScreen();
+});
+
+test('scrolling to the end loads the last page and ends the feed', async () => {
+  const { ana, noor } = await createFollowingPhones();
+  await publishBooks(noor, CIRCLE_PAGE_SIZE + 1);
+  await syncAfterFanOut(ana, CIRCLE_PAGE_SIZE + 1);
+  const app = await openCircle(ana);
+  await app.findByRole('button', { name: 'Show earlier finds' });
+
+  scrollFeed(app, 1600);
+
+  expect(await app.findByText('You’re all caught up.')).toBeOnTheScreen();
+});
+
+test('pull to refresh shows an edit', async () => {
+  const { ana, noor } = await createFollowingPhones();
+  const item = await publishItem(noor);
+  await syncAfterFanOut(ana, 1);
+  const app = await openCircle(ana);
+  await publishItemEdit(noor, item, { title: 'Sommarboken' });
+
+  fireEvent(app.getByLabelText('Circle activity').findByProps({ refreshing: false }), 'refresh');
+
+  expect(await app.findByText('Sommarboken')).toBeOnTheScreen();
+});

@@ -1,0 +1,108 @@
+import { listUncheckedEntryIds } from '../../../src/store/circleRows';
+import { MAX_PARALLEL_READS } from '../../../src/sync/circle/circleReader';
+import {
+  BOOK_FIELDS,
+  createFollowingPhones,
+  PLACE_FIELDS,
+  publishCollection,
+  publishItem,
+  publishItemEdit,
+  recordDocumentReads,
+  syncAfterFanOut,
+} from '../../support/circle';
+
+// Imported rows add nothing to the feed, like rows that are older than its 14 days.
+const OLD_BOOK_FIELDS = { ...BOOK_FIELDS, isImported: true };
+
+async function shareOldCollection(fieldsList) {
+  const { ana, noor } = await createFollowingPhones();
+  const items = await Promise.all(fieldsList.map((fields) => publishItem(noor, fields)));
+  const collection = await publishCollection(noor, { items, isImported: true });
+  await ana.account.sync.syncNow();
+  return { ana, noor, items, collection };
+}
+
+function openCollection(phone, collection) {
+  return phone.account.sync.workers.followees.loadEntries(collection.id);
+}
+
+test('a sync stores places that are not in the feed, but no other entries', async () => {
+  const { ana, items } = await shareOldCollection([
+    { ...PLACE_FIELDS, isImported: true },
+    OLD_BOOK_FIELDS,
+  ]);
+
+  expect([...ana.getTables().circleItems.keys()]).toEqual([items[0].id]);
+});
+
+test('opening a collection stores its entries, without the private ones', async () => {
+  const { ana, items, collection } = await shareOldCollection([
+    { ...OLD_BOOK_FIELDS, isPrivate: true },
+    OLD_BOOK_FIELDS,
+  ]);
+
+  await openCollection(ana, collection);
+
+  const { circleCollections, circleItems } = ana.getTables();
+  expect([...circleItems.keys()]).toEqual([items[1].id]);
+  expect(listUncheckedEntryIds(circleCollections.get(collection.id), circleItems)).toEqual([]);
+});
+
+test('an entry that turns private before its first revalidation is evicted', async () => {
+  const { ana, noor, items, collection } = await shareOldCollection([OLD_BOOK_FIELDS]);
+  await openCollection(ana, collection);
+  await publishItemEdit(noor, items[0], { isPrivate: true });
+
+  await ana.account.sync.syncNow();
+
+  expect(ana.getTables().circleItems.size).toBe(0);
+});
+
+test('a reopen reads no document that has not changed', async () => {
+  const { ana, collection } = await shareOldCollection([
+    OLD_BOOK_FIELDS,
+    BOOK_FIELDS,
+    PLACE_FIELDS,
+  ]);
+  await openCollection(ana, collection);
+  await syncAfterFanOut(ana, 2);
+  const reads = recordDocumentReads(ana);
+
+  await ana.killApp();
+  await ana.runtime.syncInBackground();
+
+  expect(reads).toEqual([]);
+});
+
+test('a new save does not cause stored entries to be read again', async () => {
+  const { ana, noor, items, collection } = await shareOldCollection([OLD_BOOK_FIELDS]);
+  await openCollection(ana, collection);
+  await ana.account.sync.syncNow();
+  await publishItem(noor);
+  const reads = recordDocumentReads(ana);
+
+  await syncAfterFanOut(ana, 1);
+
+  expect(reads).not.toContainEqual(['items', items[0].id]);
+});
+
+test('the entries of a large collection are read with bounded concurrency', async () => {
+  const { ana, noor } = await createFollowingPhones();
+  const items = Array.from({ length: 3 * MAX_PARALLEL_READS }, () => ({
+    id: noor.device.createId(),
+  }));
+  const collection = await publishCollection(noor, { items, isImported: true });
+  await ana.account.sync.syncNow();
+  const requestCounts = { active: 0, peak: 0 };
+  ana.link.interceptRequest = ({ sendRequest }) => {
+    requestCounts.active += 1;
+    requestCounts.peak = Math.max(requestCounts.peak, requestCounts.active);
+    return sendRequest().finally(() => {
+      requestCounts.active -= 1;
+    });
+  };
+
+  await openCollection(ana, collection);
+
+  expect(requestCounts.peak).toBe(MAX_PARALLEL_READS);
+});
