@@ -1,6 +1,7 @@
 import memoizeOne from 'memoize-one';
 
-import { selectFolloweeIds } from './relations';
+import { getFolloweeCursorId } from './circleRows';
+import { hasPulledRelations, selectFolloweeIds } from './relations';
 import { listCollectionItems, listLiveRows, memoizeByIdentity } from './selectors';
 import { isPlaceKind } from '../../functions/shared/kinds';
 import { isLiveRow } from '../domain/rows';
@@ -37,4 +38,14 @@ export function selectPlaces(tables, { scope = 'mine', collectionId } = {}) {
   return scope === 'mine'
     ? listPlaces(tables.items)
     : listFollowedPlaces(tables.circleItems, selectFolloweeIds(tables));
+}
+
+/** Whether this phone has finished its first pull of the places of `scope`. */
+export function hasPulledPlaces(tables, scope) {
+  if (scope === 'mine') return Boolean(tables.cursors.get('items')?.isComplete);
+  const followeeIds = [...selectFolloweeIds(tables)];
+  return (
+    hasPulledRelations(tables) &&
+    followeeIds.every((id) => tables.cursors.has(getFolloweeCursorId(id)))
+  );
 }

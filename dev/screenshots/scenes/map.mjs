@@ -76,6 +76,7 @@ export const scenes = [
     isNarrowToo: true,
     conditions: { locationPermission: 'askable' },
   }),
+  defineScene('no-results', { login: 'long', prepare: tapControls('Places') }),
   defineScene('circle-empty', { login: 'empty', prepare: tapControls('My circle') }),
   defineScene('detail-near', { isNarrowToo: true, prepare: openPlaceCard('Tasca do Largo') }),
   defineScene('detail-far', {

@@ -37,7 +37,7 @@ export function PlaceMapCard({ item, isOwn, style }) {
           <PlaceMapPreview place={item} onPress={showOnMap} />
           {isOwn && (
             <IconButton
-              icon="pencil-outline"
+              icon="move-outline"
               label="Move the pin"
               variant="surface"
               onPress={openPinEditor}

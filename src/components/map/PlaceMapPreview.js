@@ -5,7 +5,7 @@ import { MapLegend } from './MapLegend';
 import { PlaceMap } from './PlaceMap';
 import { useMapCamera } from './useMapCamera';
 import { useViewport } from './useViewport';
-import { choosePlaceCamera } from '../../domain/map/camera';
+import { choosePlaceCamera } from '../../domain/map/cameraChoice';
 import { useLocation } from '../../hooks/useLocation';
 import { useRuntime } from '../../hooks/useRuntime';
 import { SPACING } from '../../theme/metrics';

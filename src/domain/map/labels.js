@@ -14,7 +14,7 @@ const MAX_LABEL_CANDIDATES = 40;
  * Gives each label the first position where it overlaps no marker, position dot or earlier label:
  * a `labelSide` for a pin and a `labelPoint` for a ring. A label with no such position becomes null.
  */
-export function layOutLabels({ markers, rings, position, camera }) {
+export function layOutLabels({ markers, rings, position, camera, viewport }) {
   const markerBoxes = new Map(markers.map((marker) => [marker, createMarkerBox(marker, camera)]));
   const occupiedBoxes = [...markerBoxes.values()];
   if (position) occupiedBoxes.push(createBox(position, camera, MARKER_LAYOUT.positionDotSize));
@@ -25,15 +25,18 @@ export function layOutLabels({ markers, rings, position, camera }) {
     return true;
   }
 
-  const labelSides = new Map();
-  for (const [marker, markerBox] of listLabelCandidates(markerBoxes)) {
-    const width = Math.min(estimateTextWidth(marker.label), labelMaxWidth);
-    const sides = Object.keys(LABEL_DIRECTIONS);
-    labelSides.set(
-      marker,
-      sides.find((side) => reserveBox(createLabelBox(markerBox, side, width))),
+  function chooseLabelSide({ label }, markerBox) {
+    const width = Math.min(estimateTextWidth(label), labelMaxWidth);
+    const boxes = Object.keys(LABEL_DIRECTIONS).map((side) =>
+      createLabelBox(markerBox, side, width),
     );
+    const uncoveredBoxes = boxes.filter((box) => isUncovered(box, viewport));
+    return [...uncoveredBoxes, ...boxes].find(reserveBox)?.side;
   }
+
+  const labelSides = new Map(
+    listLabelCandidates(markerBoxes).map(([marker, box]) => [marker, chooseLabelSide(marker, box)]),
+  );
 
   return {
     markers: markers.map((marker) => {
@@ -75,7 +78,7 @@ function createMarkerBox(marker, camera) {
 
 function createLabelBox(markerBox, side, width) {
   const offset = getLabelOffset(side, width);
-  return { x: markerBox.x + offset.x, y: markerBox.y + offset.y, width, height: labelHeight };
+  return { side, x: markerBox.x + offset.x, y: markerBox.y + offset.y, width, height: labelHeight };
 }
 
 function estimateTextWidth(text) {
@@ -84,6 +87,14 @@ function estimateTextWidth(text) {
     widthEms += character.codePointAt(0) < FIRST_WIDE_CODE_POINT ? NARROW_GLYPH_EMS : 1;
   }
   return widthEms * labelFontSize;
+}
+
+function isUncovered(box, { width, height, insets }) {
+  return (
+    Math.abs(box.x) + box.width / 2 <= width / 2 &&
+    box.y - box.height / 2 >= insets.top - height / 2 &&
+    box.y + box.height / 2 <= height / 2 - insets.bottom
+  );
 }
 
 function hasOverlap(first, second) {

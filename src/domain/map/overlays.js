@@ -14,6 +14,6 @@ export function buildOverlays({ pinnedPlaces, camera, viewport, selectedId, posi
     selectedId,
   });
   const rings = position ? getWalkingRings(position, camera.zoom) : [];
-  const overlays = { ...layOutLabels({ markers, rings, position, camera }), position };
+  const overlays = { ...layOutLabels({ markers, rings, position, camera, viewport }), position };
   return { overlays, getMarkerPlaces };
 }

@@ -11,7 +11,7 @@ const NOTICES = {
     runAction: (device) => device.location.requestPermission(),
   },
   blocked: {
-    message: 'Location is off for Findling, so it can’t see what’s near.',
+    message: 'Location is off for Findling. Allow it to see what’s near you.',
     actionLabel: 'Open Settings',
     runAction: (device) => device.system.openSettings(),
   },

@@ -108,7 +108,7 @@ export function MapScreen() {
           <PinCard places={selectedPlaces} position={position} onClose={clearSelection} />
         )}
       </Animated.View>
-      {status !== 'checking' && (
+      {status !== 'checking' && !layout.isHidden && (
         <NearbySheet
           places={places}
           state={state}

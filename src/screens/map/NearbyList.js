@@ -117,6 +117,6 @@ const UnpinnedRow = memo(function UnpinnedRow({ place, isFirst }) {
 });
 
 const styles = StyleSheet.create({
-  direction: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  direction: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
   sectionHeader: { marginBottom: -SPACING.xs, marginTop: SPACING.sm },
 });

@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -55,6 +55,11 @@ export function NearbySheet({
   function toggleSheet() {
     sheetRef.current.snapToIndex(sheetIndex === PEEK_INDEX ? EXPANDED_INDEX : PEEK_INDEX);
   }
+
+  // Another screen asked to show something on the map, which an expanded sheet would cover.
+  useEffect(() => {
+    if (state.appliedParams) sheetRef.current.snapToIndex(PEEK_INDEX);
+  }, [state.appliedParams]);
 
   useBackHandler(toggleSheet, useIsFocused() && isExpanded);
 

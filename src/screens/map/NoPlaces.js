@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { SkeletonRows } from '../../components/SkeletonRows';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { PendingPullState } from '../../components/people/PendingPullState';
+import { useTables } from '../../hooks/useAccount';
+import { hasPulledPlaces } from '../../store/places';
 import { SPACING } from '../../theme/metrics';
 
 const FILTER_MESSAGES = {
@@ -17,7 +18,7 @@ const FILTER_MESSAGES = {
 /** Why the list is empty. `isFiltered` means that there are places, but none passes the filter. */
 export function NoPlaces({ state, isFiltered, onStateChange }) {
   const navigation = useNavigation();
-  const { isRestoring, isOffline } = useSyncStatus();
+  const isPulled = useTables((tables) => hasPulledPlaces(tables, state.scope));
 
   if (isFiltered) {
     return (
@@ -34,7 +35,7 @@ export function NoPlaces({ state, isFiltered, onStateChange }) {
       </View>
     );
   }
-  if (isRestoring && !isOffline) return <SkeletonRows rowCount={3} />;
+  if (!isPulled) return <PendingPullState subject="These places" />;
 
   const emptyStates = {
     mine: {

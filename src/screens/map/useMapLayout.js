@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,10 +20,18 @@ export function useMapLayout() {
   const estimatedHeight = height - SIZES.tabBar - safeArea.bottom;
   const peekHeight = Math.round(Math.min(MAX_PEEK_HEIGHT, estimatedHeight * MAX_PEEK_FRACTION));
 
-  const [viewport, handleLayout] = useViewport(
+  const [viewport, handleViewportLayout] = useViewport(
     { width, height: estimatedHeight },
     { top: controlsHeight || paddingTop + SIZES.touchTarget, bottom: peekHeight },
   );
+
+  // A sheet whose container measures 0 forgets its snap point, so it is unmounted meanwhile.
+  const [isHidden, setIsHidden] = useState(false);
+
+  function handleLayout(event) {
+    setIsHidden(event.nativeEvent.layout.height === 0);
+    handleViewportLayout(event);
+  }
 
   // What rests on the sheet follows it down, and is covered when it goes up.
   const peekPosition = viewport.height - peekHeight;
@@ -33,6 +42,7 @@ export function useMapLayout() {
 
   return {
     viewport,
+    isHidden,
     sheetPosition,
     controlsStyle: { paddingTop },
     aboveSheetStyle: [{ bottom: peekHeight }, followSheetStyle],

@@ -48,6 +48,14 @@ describe('the label of a pin', () => {
     expect(markers.map(({ labelSide }) => labelSide)).toEqual(['right', 'below']);
   });
 
+  test('moves inward at the edge of the view', () => {
+    const { markers } = getOverlays({
+      pinnedPlaces: [buildPlace('A long title', getStreetPoint(180, 0))],
+    });
+
+    expect(markers[0].labelSide).toBe('left');
+  });
+
   test('avoids the position dot', () => {
     const { markers } = getOverlays({
       pinnedPlaces: [buildPlace('Garden', LISBON)],
