@@ -16,3 +16,8 @@ body:not(:has(.workbench)) * {
 textarea {
   field-sizing: content;
 }
+
+/* Focusing a field in a sheet that is still sliding in must not scroll its ancestors. */
+div:has([role='dialog']) {
+  overflow: clip !important;
+}

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { getReactNativePersistence } from 'firebase/auth';
 
 import { appState } from './appState';
+import { browserTab } from './browserTab';
 import { clipboard } from './clipboard';
 import { files } from './files';
 import { haptics } from './haptics';
@@ -33,6 +34,7 @@ export function createDevice() {
     haptics,
     system: createSystem(),
     notifications: createNotifications(),
+    browserTab,
     WebPage,
     map: createMap(),
   };

@@ -50,6 +50,7 @@ export function createFakeDevice() {
     haptics: { async notifySuccess() {}, async notifySelection() {} },
     system: createFakeSystem(),
     notifications: createFakeNotifications(),
+    browserTab: { isRequired: async () => false, async openUrl() {} },
     WebPage: FakeWebPage,
     map: createFakeMap(),
   };

@@ -28,6 +28,7 @@ export async function createStandIns(simulator) {
     shares: createShares(simulator),
     storage: createStorage(simulator),
     system: createSystem(simulator),
+    browserTab: { isRequired: async () => false },
     WebPage: createWebPage(simulator),
   };
 }

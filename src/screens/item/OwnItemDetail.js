@@ -6,6 +6,7 @@ import { ItemLayout } from './ItemLayout';
 import { FailedItemNotice, PendingItemNotice } from './ItemSyncNotice';
 import { SourceLinkRow } from './SourceLinkRow';
 import { useCopyLink } from './useCopyLink';
+import { useOpenLink } from './useOpenLink';
 import { isPlaceKind } from '../../../functions/shared/kinds';
 import { Button } from '../../components/Button';
 import { PrivacySwitch } from '../../components/items/PrivacySwitch';
@@ -93,17 +94,11 @@ function ItemProperties({ item }) {
 }
 
 function OpenButton({ item }) {
-  const navigation = useNavigation();
+  const openLink = useOpenLink(item.url);
   const openInMaps = useOpenInMaps(item);
 
   if (!item.url) {
     return <Button label="Open in maps" trailingIcon="map-outline" onPress={openInMaps} />;
   }
-  return (
-    <Button
-      label="Open link"
-      trailingIcon="open-outline"
-      onPress={() => navigation.navigate('Browser', { url: item.url })}
-    />
-  );
+  return <Button label="Open link" trailingIcon="open-outline" onPress={openLink} />;
 }

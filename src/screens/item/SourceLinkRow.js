@@ -1,17 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
-
+import { useOpenLink } from './useOpenLink';
 import { ListRow } from '../../components/ListRow';
 import { getHostLabel } from '../../domain/itemText';
 
 export function SourceLinkRow({ url }) {
-  const navigation = useNavigation();
+  const openLink = useOpenLink(url);
 
   return (
     <ListRow
       role="link"
       icon="link-outline"
       title={getHostLabel(url) ?? 'Source link'}
-      onPress={() => navigation.navigate('Browser', { url })}
+      onPress={openLink}
     />
   );
 }
