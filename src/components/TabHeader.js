@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.md,
     minHeight: SIZES.touchTarget,
   },
-  label: { maxWidth: '100%', paddingVertical: SPACING.md },
+  label: { flexShrink: 0, maxWidth: '100%', paddingVertical: SPACING.md },
   titleRow: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -32,7 +32,7 @@ export function TextField({
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   const feedback = selectFeedback({ error, success, hint });
-  const length = value?.length ?? 0;
+  const length = value?.trim().length ?? 0;
   const hasCounter = length >= maxLength * COUNTER_THRESHOLD_RATIO;
 
   function handleFocus(event) {

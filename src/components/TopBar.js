@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Headline } from './Headline';
 import { IconButton } from './IconButton';
+import { useGoBack } from '../hooks/useGoBack';
 import { SIZES, SPACING } from '../theme/metrics';
 
 const LEADING_BUTTONS = {
@@ -21,13 +21,8 @@ export function TopBar({
   style,
   children,
 }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
-
-  function goBack() {
-    // The second press of a double tap arrives while this screen is already leaving.
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   return (
     <View style={[styles.bar, isOverImage && [styles.floating, { top: insets.top }], style]}>

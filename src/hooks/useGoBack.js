@@ -5,6 +5,7 @@ export function useGoBack() {
   const navigation = useNavigation();
 
   return function goBack() {
+    // The second press of a double tap arrives while this screen is already leaving.
     if (navigation.isFocused()) navigation.goBack();
   };
 }

@@ -51,6 +51,12 @@ const ownItemScenes = [
     },
   },
   { name: 'item-photo-viewer', title: 'Tiles on Rua da Rosa', controlNames: ['View photo'] },
+  {
+    name: 'item-photo-zoomed',
+    title: 'Tiles on Rua da Rosa',
+    controlNames: ['View photo'],
+    prepare: ({ page }) => page.getByRole('img', { name: /^Photo of/ }).dblclick(),
+  },
   { name: 'item-browser', title: 'Perfect Days', controlNames: ['Open link'] },
   {
     name: 'item-browser-offline',

@@ -29,7 +29,7 @@ function renderMeta(item, creditName) {
 }
 
 /** An item in a list, which opens Item detail. Any MediaRow prop overrides its default. */
-export const ItemRow = memo(function ItemRow({ item, ...mediaRowProps }) {
+export const ItemRow = memo(function ItemRow({ item, isSelected, ...mediaRowProps }) {
   const navigation = useNavigation();
   const thumbnail = useThumbnail(item);
   const creditName = useCreditName(item);
@@ -41,7 +41,8 @@ export const ItemRow = memo(function ItemRow({ item, ...mediaRowProps }) {
       title={item.title}
       meta={renderMeta(item, creditName)}
       comment={item.comment}
-      trailing={<ItemStatus item={item} />}
+      isSelected={isSelected}
+      trailing={isSelected === undefined && <ItemStatus item={item} />}
       onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
       {...mediaRowProps}
     />

@@ -36,6 +36,7 @@ export function ItemHero({ item }) {
     <Thumbnail
       id={item.id}
       kind={item.kind}
+      imageUri={hasCoverArt(item) ? null : thumbnail.imageUri}
       size={null}
       radius={0}
       iconSize={64}
@@ -56,12 +57,11 @@ export function ItemHero({ item }) {
   );
 }
 
-// The list has already cached the thumbnail, which shows until the full image loads, and offline.
+// The thumbnail underneath is already cached, so it shows until the full image loads, and offline.
 function CroppedImage({ imageUri, thumbnailUri }) {
   return (
     <>
-      {thumbnailUri !== imageUri && <ImageWithFallback uri={thumbnailUri} />}
-      <ImageWithFallback uri={imageUri} />
+      {thumbnailUri !== imageUri && <ImageWithFallback uri={imageUri} />}
       {imageUri && <StatusBarScrim />}
       <ImageFade />
     </>

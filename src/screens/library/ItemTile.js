@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -14,6 +14,9 @@ import { formatRelativeDay } from '../../domain/timeLabels';
 import { KIND_ICONS, KIND_LABELS } from '../../theme/kinds';
 import { RADII } from '../../theme/metrics';
 import { useStyles } from '../../theme/useStyles';
+
+const LARGE_TITLE_MAX_LENGTH = 36;
+const LARGE_TITLE_MIN_WINDOW_WIDTH = 375;
 
 /** An item in the grid. A boolean `isSelected` makes it a checkbox. */
 export function ItemTile({ item, isSelected, ...touchableProps }) {
@@ -67,15 +70,18 @@ export function ItemTile({ item, isSelected, ...touchableProps }) {
 
 function TextCover({ item }) {
   const styles = useStyles(createStyles);
+  const isLargeTitle =
+    useWindowDimensions().width >= LARGE_TITLE_MIN_WINDOW_WIDTH &&
+    item.title.length <= LARGE_TITLE_MAX_LENGTH;
 
   return (
     <View style={styles.textCover}>
       <AppText
-        variant="section"
+        variant={isLargeTitle ? 'section' : 'title'}
         tone="onImage"
         numberOfLines={4}
         maxFontSizeMultiplier={1}
-        style={styles.coverTitle}
+        style={isLargeTitle && styles.largeTitle}
       >
         {item.title}
       </AppText>
@@ -92,7 +98,7 @@ function createStyles({ colors, radii, spacing }) {
     cover: { aspectRatio: 167 / 196 },
     title: { marginBottom: -spacing.xs, marginTop: spacing.sm },
     textCover: { ...fill, justifyContent: 'space-between', padding: 14 },
-    coverTitle: { lineHeight: 25 },
+    largeTitle: { lineHeight: 25 },
     selectedBorder: {
       ...fill,
       borderColor: colors.accent,

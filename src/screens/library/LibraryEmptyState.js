@@ -28,7 +28,8 @@ export function LibraryEmptyState({ filter, placeCount, onFilterChange }) {
     return (
       <EmptyState
         icon="map-outline"
-        title={`You have ${formatCount(placeCount, 'place')} on your map.`}
+        title={`${formatCount(placeCount, 'place')} on your map.`}
+        accent="map."
         message="Films, books, songs, links and photos will show up here. Tap + to save one."
         action={{ label: 'Open the map', onPress: () => navigation.navigate('Map') }}
         style={styles.belowFilters}
