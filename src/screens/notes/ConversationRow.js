@@ -94,6 +94,6 @@ function createStyles({ colors, sizes, spacing }) {
     },
     lines: { flex: 1, gap: spacing.xs },
     line: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
-    text: { flex: 1 },
+    text: { flex: 1, minWidth: 0 },
   };
 }

@@ -55,8 +55,20 @@ export function FailedStatus({ tableName, rowId }) {
       <StatusLabel icon="alert-circle-outline" tone="danger">
         Not sent
       </StatusLabel>
-      <Button variant="label" label="Retry" aria-label={`Retry ${noun}`} onPress={retryRow} />
-      <Button variant="label" label="Discard" aria-label={`Discard ${noun}`} onPress={discardRow} />
+      <Button
+        variant="text"
+        size="small"
+        label="Retry"
+        aria-label={`Retry ${noun}`}
+        onPress={retryRow}
+      />
+      <Button
+        variant="text"
+        size="small"
+        label="Discard"
+        aria-label={`Discard ${noun}`}
+        onPress={discardRow}
+      />
     </View>
   );
 }
@@ -64,5 +76,5 @@ export function FailedStatus({ tableName, rowId }) {
 const styles = StyleSheet.create({
   label: { alignItems: 'center', flexDirection: 'row', gap: 5 },
   text: { flexShrink: 1 },
-  failure: { alignItems: 'center', columnGap: SPACING.lg, flexDirection: 'row', flexWrap: 'wrap' },
+  failure: { alignItems: 'center', columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -23,7 +23,7 @@ function FirstReplyHint() {
       icon="lock-closed-outline"
       stampText="Only you two"
       title="Reply in private."
-      message="Nobody else sees what you write here."
+      message="Other followers never see this conversation."
       style={styles.hint}
     />
   );

@@ -11,8 +11,9 @@ import { useStyles } from '../../theme/useStyles';
 function MessageStatus({ message, isLast }) {
   const styles = useStyles(createStyles);
 
-  if (message.syncState === 'failed')
+  if (message.syncState === 'failed') {
     return <FailedStatus tableName="messages" rowId={message.id} />;
+  }
   if (!isLast) return null;
   if (message.syncState === 'pending') return <PendingStatus style={styles.status} />;
   return (
