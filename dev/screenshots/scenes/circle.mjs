@@ -13,16 +13,16 @@ function createScrolledScene(name, login, points) {
   };
 }
 
-/** Leaves the phone as it is before its first pull of the feed. */
-function clearFeed(page) {
-  return page.evaluate(() => {
+/** Stops sync and empties the feed. Without its cursor, the feed counts as not yet pulled. */
+function clearFeed(page, { shouldKeepCursor = false } = {}) {
+  return page.evaluate((hasCursor) => {
     const { database, sync } = window.runtime.session.store.getState().account;
     sync.stop();
     return database.write((batch) => {
-      batch.deleteRow('cursors', 'feed');
+      if (!hasCursor) batch.deleteRow('cursors', 'feed');
       for (const id of batch.tables.feedRows.keys()) batch.deleteRow('feedRows', id);
     });
-  });
+  }, shouldKeepCursor);
 }
 
 function moveOldestRowToTop(page) {
@@ -60,12 +60,10 @@ export const scenes = [
   },
   {
     name: 'circle-no-activity',
-    login: 'empty',
-    async prepare({ openDeepLink, setConditions, tapControl, waitForText }) {
-      await openDeepLink('findling://u/nora_l');
-      await waitForText('Collections are for followers.');
-      await setConditions({ isAirplaneMode: true });
-      for (const label of ['Follow', 'Back', 'Circle']) await tapControl(label);
+    login: 'ana',
+    async prepare({ page, tapControl }) {
+      await clearFeed(page, { shouldKeepCursor: true });
+      await tapControl('Circle');
     },
   },
   {

@@ -30,7 +30,7 @@ const CONNECTIONS_CONTROL_NAMES = ['Profile', 'Following and followers'];
 
 const searchScenes = [
   { name: 'people-search-start', query: '', expectedText: 'Who do you trade tips with?' },
-  { name: 'people-search-results', query: '@No', expectedText: '@nora_l', isNarrowToo: true },
+  { name: 'people-search-results', query: '@No', expectedText: 'Noor Haddad', isNarrowToo: true },
   { name: 'people-search-no-results', query: 'zzz', expectedText: 'No handle starts like that.' },
   {
     name: 'people-search-offline',
@@ -101,4 +101,31 @@ const navigationScenes = [
   { name: 'people-share', controlNames: ['Profile', 'Share my profile'], isNarrowToo: true },
 ].map(createScene);
 
-export const scenes = [...searchScenes, ...navigationScenes];
+function markFollowsFailed(page) {
+  return page.evaluate(() =>
+    window.runtime.session.store.getState().account.database.write((batch) => {
+      for (const follow of batch.tables.follows.values()) {
+        batch.putRow('follows', { ...follow, syncState: 'failed' });
+      }
+    }),
+  );
+}
+
+function createRefusedFollowScene(options) {
+  const scene = createScene(options);
+  return {
+    ...scene,
+    async prepare(helpers) {
+      await scene.prepare(helpers);
+      await markFollowsFailed(helpers.page);
+      await helpers.waitForSync();
+    },
+  };
+}
+
+const refusedFollowScenes = [
+  { name: 'people-follow-refused', handle: 'noor' },
+  { name: 'people-collection-withdrawn', handle: 'noor', controlNames: ['Short novels'] },
+].map(createRefusedFollowScene);
+
+export const scenes = [...searchScenes, ...navigationScenes, ...refusedFollowScenes];

@@ -84,7 +84,7 @@ function OpenReportSheet({ target, onClose }) {
         </>
       }
     >
-      <AppText tone="secondary">
+      <AppText tone="secondary" style={styles.explanation}>
         It goes to the people who run Findling. Nobody else learns who sent it.
       </AppText>
       <ReasonPicker control={control} />
@@ -107,5 +107,6 @@ export function ReportSheet({ isOpen, ...props }) {
 }
 
 const styles = StyleSheet.create({
+  explanation: { marginBottom: SPACING.sm },
   details: { marginTop: SPACING.sm },
 });

@@ -5,6 +5,7 @@ import { CIRCLE_WINDOW_DAYS } from '../../../functions/shared/limits';
 import { EmptyState } from '../../components/EmptyState';
 import { PendingPullState } from '../../components/people/PendingPullState';
 import { useTables } from '../../hooks/useAccount';
+import { getFolloweeCursorId } from '../../store/circleRows';
 import { FEED_CURSOR_ID } from '../../store/feed';
 import { hasPulledRelations, selectFolloweeIds } from '../../store/relations';
 
@@ -17,11 +18,12 @@ const NO_FOLLOWS_TEXTS = {
 const NO_ACTIVITY_TEXTS = {
   title: 'All quiet for now.',
   accent: 'quiet',
-  message: `Nobody you follow has shared anything in the last ${CIRCLE_WINDOW_DAYS} days. New finds appear as they’re made.`,
+  message: `Nobody you follow has shared anything in the last ${CIRCLE_WINDOW_DAYS} days.`,
 };
 
 function isFeedLoaded(tables) {
-  return hasPulledRelations(tables) && tables.cursors.has(FEED_CURSOR_ID);
+  const cursorIds = [FEED_CURSOR_ID, ...[...selectFolloweeIds(tables)].map(getFolloweeCursorId)];
+  return hasPulledRelations(tables) && cursorIds.every((cursorId) => tables.cursors.has(cursorId));
 }
 
 export function FeedEmptyState() {

@@ -123,6 +123,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     minWidth: 140,
   },
-  linkedTitle: { flex: 1, lineHeight: 19 },
+  linkedTitle: { flex: 1, lineHeight: 19, minWidth: 0 },
   actions: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { EmptyState } from '../../components/EmptyState';
 import { PendingPullState } from '../../components/people/PendingPullState';
 import { useTables } from '../../hooks/useAccount';
@@ -18,6 +20,7 @@ function getEmptyStateProps(relation, { handle }) {
     none: {
       icon: 'lock-closed-outline',
       title: 'Collections are for followers.',
+      accent: 'followers.',
       message: `Follow @${handle} to browse them, and to see their finds in your Circle and on your map.`,
     },
     blocked: {
@@ -36,5 +39,9 @@ export function ProfileEmptyState({ person, relation }) {
   if (relation === 'following' && !isPulled) {
     return <PendingPullState subject="Their collections" />;
   }
-  return <EmptyState isCompact {...getEmptyStateProps(relation, person)} />;
+  return <EmptyState {...getEmptyStateProps(relation, person)} style={styles.emptyState} />;
 }
+
+const styles = StyleSheet.create({
+  emptyState: { paddingBottom: 0, paddingTop: 56 },
+});

@@ -44,7 +44,7 @@ export function ShareProfileScreen() {
       }
       contentStyle={styles.content}
     >
-      <ScreenIntro title="Share your profile." accent="profile.">
+      <ScreenIntro title="Share your profile." accent="profile." variant="subheadline">
         The code and the link open your profile on any phone that has Findling.
       </ScreenIntro>
       <Card style={styles.card}>
