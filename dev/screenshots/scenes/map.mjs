@@ -22,6 +22,26 @@ async function zoomOut(page, levelCount) {
   }
 }
 
+/** Runs in the page. */
+function savePlaceAtSameSpot({ existingTitle, title }) {
+  const { database } = window.runtime.session.store.getState().account;
+  const place = [...database.getTables().items.values()].find(
+    (item) => item.title === existingTitle,
+  );
+  return database.write((batch) =>
+    batch.putRow('items', { ...place, id: 'same-spot', kind: 'place', title, imageUrl: null }),
+  );
+}
+
+async function dragSheetDown(page) {
+  const header = await page.getByRole('button', { name: 'Near me' }).boundingBox();
+  const grabber = { x: header.x + header.width / 2, y: header.y - 8 };
+  await page.mouse.move(grabber.x, grabber.y);
+  await page.mouse.down();
+  await page.mouse.move(grabber.x, grabber.y + 220, { steps: 20 });
+  await page.mouse.up();
+}
+
 function defineScene(name, { prepare, ...options } = {}) {
   return {
     name: `map-${name}`,
@@ -58,6 +78,17 @@ export const scenes = [
     isNarrowToo: true,
     prepare: ({ page }) => tapMarker(page, 'Café da Esquina'),
   }),
+  defineScene('shared-spot', {
+    async prepare({ page, setConditions }) {
+      await setConditions({ isAirplaneMode: true });
+      await page.evaluate(savePlaceAtSameSpot, {
+        existingTitle: 'Café da Esquina',
+        title: 'The gallery upstairs',
+      });
+      await tapMarker(page, 'Group of 2 places');
+    },
+  }),
+  defineScene('collapsed', { prepare: ({ page }) => dragSheetDown(page) }),
   defineScene('list', { prepare: tapControls('Near me') }),
   defineScene('unpinned', { prepare: tapControls('No pin') }),
   defineScene('circle', { prepare: tapControls('My circle') }),

@@ -72,6 +72,7 @@ function createBox(point, camera, width, height = width) {
 }
 
 function createMarkerBox(marker, camera) {
+  if (marker.isSelected) return createBox(marker, camera, MARKER_LAYOUT.selectedPinSize);
   const size = marker.kind === 'cluster' ? MARKER_LAYOUT.clusterSize : MARKER_LAYOUT.pinSize;
   return createBox(marker, camera, size);
 }

@@ -11,7 +11,7 @@ export const MARKER_LAYOUT = {
   iconSize: 16,
   positionDotSize: 18,
   positionHaloSize: 38,
-  labelDistance: 21,
+  labelDistance: 22,
   labelMaxWidth: 140,
   labelHeight: 16,
   labelFontSize: 12,

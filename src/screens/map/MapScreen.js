@@ -6,7 +6,7 @@ import Animated from 'react-native-reanimated';
 import { LocationBanner } from './LocationBanner';
 import { MapToolbar } from './MapToolbar';
 import { NearbySheet } from './NearbySheet';
-import { PinCard } from './PinCard';
+import { getViewportAboveCard, PinCard } from './PinCard';
 import { useMapLayout } from './useMapLayout';
 import { useMapPlaces } from './useMapPlaces';
 import { useMapState } from './useMapState';
@@ -52,12 +52,23 @@ export function MapScreen() {
     updateState({ selectedIds: [] });
   }
 
+  function openPinCard(cardPlaces) {
+    holdCamera(
+      centerCameraOn(cardPlaces[0], camera.zoom, getViewportAboveCard(viewport, cardPlaces)),
+    );
+    updateState({ selectedIds: cardPlaces.map(({ id }) => id) });
+  }
+
   function handlePlacesPress(pressedPlaces) {
     if (pressedPlaces.length === 0) return;
     haptics.notifySelection();
     const clusterCamera = getClusterCamera(pressedPlaces, camera.zoom, viewport);
-    holdCamera(clusterCamera ?? centerCameraOn(pressedPlaces[0], camera.zoom, viewport));
-    updateState({ selectedIds: clusterCamera ? [] : pressedPlaces.map(({ id }) => id) });
+    if (clusterCamera) {
+      holdCamera(clusterCamera);
+      clearSelection();
+    } else {
+      openPinCard(pressedPlaces);
+    }
   }
 
   function recenterMap() {

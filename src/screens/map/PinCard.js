@@ -12,6 +12,15 @@ import { useStyles } from '../../theme/useStyles';
 
 /** Two rows and the top of a third. */
 const LIST_MAX_HEIGHT = 150;
+const SINGLE_CARD_HEIGHT = 100;
+const LIST_CARD_HEIGHT = 200;
+
+/** Returns `viewport` without the area that the card for `places` will cover. */
+export function getViewportAboveCard(viewport, places) {
+  const { top, bottom } = viewport.insets;
+  const cardHeight = places.length === 1 ? SINGLE_CARD_HEIGHT : LIST_CARD_HEIGHT;
+  return { ...viewport, insets: { top, bottom: bottom + cardHeight } };
+}
 
 /** The pressed pin's place, or all the places that share its spot. */
 export function PinCard({ places, position, onClose }) {

@@ -55,7 +55,8 @@ function setCssVariables(values, unit = '') {
 }
 
 function moveCamera({ camera: { lat, lng, zoom }, isAnimated }) {
-  if (isAnimated) {
+  // flyTo divides by the size of the map, which is 0 until the WebView has been laid out.
+  if (isAnimated && map.getSize().x > 0) {
     const nearestLng = unwrapLongitude(lng, map.getCenter().lng);
     map.flyTo([lat, nearestLng], zoom, { duration: ANIMATION_SECONDS });
   } else {
