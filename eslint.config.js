@@ -44,7 +44,8 @@ module.exports = defineConfig([
       'no-nested-ternary': 'error',
       'no-shadow': 'error',
       'prefer-const': 'error',
-      // These rules parse every imported package, which triples the run time.
+      'import/named': 'error',
+      // These rules would have to parse every imported package.
       'import/default': 'off',
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
