@@ -14,7 +14,7 @@ export function ItemGoneScreen() {
         stampText="No longer here"
         title="This save is gone."
         accent="gone."
-        message="It was deleted, or it isn’t shared with you any more."
+        message="It was deleted, or is no longer shared."
         action={{ label: 'Go back', onPress: goBack }}
       />
     </ScrollScreen>
