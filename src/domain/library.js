@@ -1,22 +1,10 @@
 import { DONE_LABELS } from './itemText';
 import { searchRows, splitQuery } from './search';
-import { isPlaceKind } from '../../functions/shared/kinds';
 
 /** How many rows a section shows while other sections have matches too. */
 export const SECTION_PREVIEW_ROW_COUNT = 5;
 
 export const EMPTY_LIBRARY_FILTER = { query: '', kind: null, isNotDoneOnly: false };
-
-/** Separates the items that the Library lists from the places, which belong to the map. */
-export function partitionItems(items) {
-  const saves = [];
-  const places = [];
-  for (const item of items) {
-    if (isPlaceKind(item.kind)) places.push(item);
-    else saves.push(item);
-  }
-  return { saves, places };
-}
 
 export function hasSearchQuery({ query }) {
   return splitQuery(query).length > 0;

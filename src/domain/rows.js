@@ -34,6 +34,10 @@ export function isLiveRow(row) {
   return row != null && row.deletedAt == null;
 }
 
+export function compareNewestFirst(first, second) {
+  return second.createdAt - first.createdAt;
+}
+
 export function createRow(fields) {
   const now = Date.now();
   return {
@@ -70,6 +74,15 @@ export function editRow(row, changes, editTime = Date.now()) {
 /** Marks the row as deleted. Its content stays on the phone until the push, for Undo. */
 export function markDeleted(row) {
   return markPending(row, { deletedAt: Date.now() });
+}
+
+function isNewImport(row) {
+  return Boolean(row.isImported) && !row.baseRow;
+}
+
+/** Oldest first, with imported rows last so that they never delay today's save. */
+export function comparePushOrder(first, second) {
+  return isNewImport(first) - isNewImport(second) || first.createdAt - second.createdAt;
 }
 
 export function recordPushFailure(row) {

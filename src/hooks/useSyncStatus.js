@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { useAccount, useTables } from './useAccount';
 import { describeSyncStatus } from '../domain/syncStatus';
-import { selectUnsyncedEntries } from '../store/unsyncedRows';
+import { selectFailedCount, selectPendingCount } from '../store/unsyncedRows';
 
 export function useSyncStatus() {
   const { isConnected, isReachable, isAuthenticated, localError, restoreProgress } = useStore(
@@ -12,8 +12,8 @@ export function useSyncStatus() {
     isOffline: isConnected === false || !isReachable,
     isSessionExpired: isAuthenticated === false,
     localError,
-    pendingCount: useTables((tables) => selectUnsyncedEntries(tables).pendingEntries.length),
-    failedCount: useTables((tables) => selectUnsyncedEntries(tables).failedEntries.length),
+    pendingCount: useTables(selectPendingCount),
+    failedCount: useTables(selectFailedCount),
     isRestoring: useTables((tables) => !tables.cursors.get('items')?.isComplete),
     restoreProgress,
   };

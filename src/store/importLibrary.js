@@ -17,7 +17,7 @@ import {
   yieldToEventLoop,
 } from '../domain/steps';
 
-/** Every write makes the open screens and the push queue sort the library, so writes are large. */
+/** Every write copies the table, so writes are large. */
 const ITEMS_PER_WRITE = 1000;
 const COLLECTIONS_PER_WRITE = 40;
 const PHOTO_BYTES_PER_WRITE = 8 * MEGABYTE;
@@ -127,7 +127,10 @@ function writeCollections(context, plannedCollections) {
 
 /** Collections go last, so that they never refer to an item that is not saved yet. */
 function listWrites({ newItems, collections }) {
-  const plainItems = newItems.filter((item) => !item.photo);
+  // In the order of their push, so that acknowledging a batch rewrites two shards, not one per item.
+  const plainItems = newItems
+    .filter((item) => !item.photo)
+    .sort((first, second) => (first.createdAt ?? 0) - (second.createdAt ?? 0));
   const photoEntries = newItems
     .filter((item) => item.photo)
     .map((item) => ({ ...item.photo, item }));

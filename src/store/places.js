@@ -1,16 +1,21 @@
 import memoizeOne from 'memoize-one';
 
 import { getFolloweeCursorId } from './circleRows';
+import { defineSortedList } from './database/sortedLists';
 import { hasPulledRelations, selectFolloweeIds } from './relations';
-import { listCollectionItems, listLiveRows, memoizeByIdentity } from './selectors';
+import { listCollectionItems } from './selectors';
 import { isPlaceKind } from '../../functions/shared/kinds';
-import { isLiveRow } from '../domain/rows';
+import { compareNewestFirst, isLiveRow } from '../domain/rows';
 
 function isPlace(item) {
   return isPlaceKind(item.kind);
 }
 
-const listPlaces = memoizeByIdentity((itemTable) => listLiveRows(itemTable).filter(isPlace));
+/** Returns the live places of a table of items, newest first. */
+export const listPlaces = defineSortedList(
+  (item) => isPlace(item) && isLiveRow(item),
+  compareNewestFirst,
+);
 
 const listCollectionPlaces = memoizeOne((collection, itemTable) =>
   listCollectionItems(collection, itemTable).filter(isPlace),

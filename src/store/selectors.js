@@ -1,4 +1,5 @@
-import { isLiveRow } from '../domain/rows';
+import { defineSortedList } from './database/sortedLists';
+import { compareNewestFirst, comparePushOrder, isLiveRow } from '../domain/rows';
 
 /** Caches `computeValue(object)` for as long as that immutable table or row exists. */
 export function memoizeByIdentity(computeValue) {
@@ -10,13 +11,12 @@ export function memoizeByIdentity(computeValue) {
 }
 
 /** Returns the rows of a table that are not deleted, newest first. */
-export const listLiveRows = memoizeByIdentity((table) =>
-  [...table.values()].filter(isLiveRow).sort((first, second) => second.createdAt - first.createdAt),
-);
+export const listLiveRows = defineSortedList(isLiveRow, compareNewestFirst);
 
 /** Returns the pending and failed rows of a table. The push queue is derived from these. */
-export const listUnsyncedRows = memoizeByIdentity((table) =>
-  [...table.values()].filter((row) => row.syncState !== 'synced'),
+export const listUnsyncedRows = defineSortedList(
+  (row) => row.syncState !== 'synced',
+  comparePushOrder,
 );
 
 /** Returns a collection's items in order, without those that are deleted or not in `itemTable`. */

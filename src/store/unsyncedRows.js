@@ -1,5 +1,20 @@
+import { defineSortedList } from './database/sortedLists';
 import { listUnsyncedRows, memoizeByIdentity } from './selectors';
-import { markPending, SYNCED_TABLE_NAMES } from '../domain/rows';
+import { comparePushOrder, markPending, SYNCED_TABLE_NAMES } from '../domain/rows';
+
+const listFailedRows = defineSortedList((row) => row.syncState === 'failed', comparePushOrder);
+
+function countRows(tables, listRows) {
+  return SYNCED_TABLE_NAMES.reduce((count, name) => count + listRows(tables[name]).length, 0);
+}
+
+export function selectFailedCount(tables) {
+  return countRows(tables, listFailedRows);
+}
+
+export function selectPendingCount(tables) {
+  return countRows(tables, listUnsyncedRows) - selectFailedCount(tables);
+}
 
 /** Returns `{ pendingEntries, failedEntries }`, where an entry is `{ tableName, row }`. */
 export const selectUnsyncedEntries = memoizeByIdentity((tables) => {

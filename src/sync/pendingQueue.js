@@ -1,15 +1,6 @@
 import { getBackoffMs } from './scheduler';
-import { recordPushFailure } from '../domain/rows';
-import { selectUnsyncedEntries } from '../store/unsyncedRows';
-
-function isNewImport(row) {
-  return Boolean(row.isImported) && !row.baseRow;
-}
-
-/** Oldest first, with imported rows last so that they never delay today's save. */
-function compareEntries({ row: first }, { row: second }) {
-  return isNewImport(first) - isNewImport(second) || first.createdAt - second.createdAt;
-}
+import { comparePushOrder, recordPushFailure, SYNCED_TABLE_NAMES } from '../domain/rows';
+import { listUnsyncedRows } from '../store/selectors';
 
 /** The pending rows in push order, without those deferred for an Undo period or after a refusal. */
 export function createPendingQueue({ database, scheduler }) {
@@ -37,10 +28,21 @@ export function createPendingQueue({ database, scheduler }) {
     }, delayMs);
   }
 
-  /** Returns `{ tableName, row }` entries. */
-  function listEntries() {
-    const { pendingEntries } = selectUnsyncedEntries(database.getTables());
-    return pendingEntries.filter(({ row }) => !isRowDeferred(row.id)).sort(compareEntries);
+  function listTableEntries(tableName, { isEligible, maxCount }) {
+    const entries = [];
+    for (const row of listUnsyncedRows(database.getTables()[tableName])) {
+      if (entries.length === maxCount) break;
+      const isQueued = row.syncState === 'pending' && !isRowDeferred(row.id);
+      if (isQueued && isEligible(row)) entries.push({ tableName, row });
+    }
+    return entries;
+  }
+
+  /** Returns `{ tableName, row }` for the first `maxCount` rows that satisfy `isEligible`. */
+  function listEntries({ isEligible, maxCount }) {
+    return SYNCED_TABLE_NAMES.flatMap((name) => listTableEntries(name, { isEligible, maxCount }))
+      .sort((first, second) => comparePushOrder(first.row, second.row))
+      .slice(0, maxCount);
   }
 
   function recordFailure({ tableName, row: { id } }) {

@@ -2,6 +2,10 @@ import { createSyncTask } from './syncTask';
 import { BackendError, isRefusal } from '../domain/errors';
 import { applyUploadedPhoto } from '../domain/photos';
 
+function needsUpload(row) {
+  return row.hasPendingPhoto && !row.deletedAt;
+}
+
 /** Uploads the photos of pending rows, apart from the push so that a slow one blocks nothing. */
 export function createPhotoWorker(context) {
   const { backend, database, device, pendingQueue } = context;
@@ -31,9 +35,7 @@ export function createPhotoWorker(context) {
   }
 
   const requestRun = createSyncTask(context, async () => {
-    const entry = pendingQueue
-      .listEntries()
-      .find(({ row }) => row.hasPendingPhoto && !row.deletedAt);
+    const [entry] = pendingQueue.listEntries({ isEligible: needsUpload, maxCount: 1 });
     if (!entry) return;
     await uploadPhoto(entry);
     requestRun();

@@ -8,7 +8,7 @@ import { omitLocalFields } from '../domain/rows';
 const ITEM_BATCH_SIZE = 100;
 
 /** A new row waits for its photo. An edit, which may make the row private, does not. */
-function isReadyToPush({ row }) {
+function isReadyToPush(row) {
   if (!row.hasPendingPhoto || row.deletedAt) return true;
   return Boolean(row.baseRow) && !isEqual(omitLocalFields(row), row.baseRow);
 }
@@ -40,7 +40,9 @@ export function createPushWorker(context) {
   }
 
   const requestRun = createSyncTask(context, async () => {
-    const entries = takeNextBatch(pendingQueue.listEntries().filter(isReadyToPush));
+    const entries = takeNextBatch(
+      pendingQueue.listEntries({ isEligible: isReadyToPush, maxCount: ITEM_BATCH_SIZE }),
+    );
     if (entries.length === 0) return;
     await pushBatch(entries);
     requestRun();

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createBatch } from './batch';
 import { applyChanges, createShardedTable, parseShard } from './shardedTable';
+import { updateSortedLists } from './sortedLists';
 import { StorageError } from '../../domain/errors';
 
 const SCHEMA_VERSION = 1;
@@ -14,6 +15,13 @@ function getKeyPrefix(scope) {
 async function listKeys(storage, scope) {
   const keys = await storage.getAllKeys();
   return keys.filter((key) => key.startsWith(getKeyPrefix(scope)));
+}
+
+function createNextTable(previousTable, changes) {
+  const nextTable = new Map(previousTable);
+  applyChanges(nextTable, changes);
+  updateSortedLists({ previousTable, nextTable, changes });
+  return nextTable;
 }
 
 export async function eraseDatabase({ storage, scope }) {
@@ -73,9 +81,8 @@ export function createDatabase({ storage, scope, shardCapacities }) {
     if (changes.length === 0) return;
     const changedTables = {};
     for (const tableName of new Set(changes.map((change) => change.tableName))) {
-      changedTables[tableName] = new Map(store.getState()[tableName]);
-      applyChanges(
-        changedTables[tableName],
+      changedTables[tableName] = createNextTable(
+        store.getState()[tableName],
         changes.filter((change) => change.tableName === tableName),
       );
     }

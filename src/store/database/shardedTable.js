@@ -4,13 +4,26 @@
  */
 export function createShardedTable({ storage, keyPrefix, shardCapacity }) {
   const rowsByShardIndex = new Map();
-  const shardIndexByRowId = new Map();
+  // Built at the first change to an existing row, because opening the library does not need it.
+  let shardIndexByRowId = null;
   let lastShardIndex = 0;
+
+  function indexShard(shardIndex, rows) {
+    for (const row of rows) shardIndexByRowId.set(row.id, shardIndex);
+  }
+
+  /** The index also keeps the ids of removed rows, so `rowId` must be that of a stored row. */
+  function getShardIndex(rowId) {
+    if (!shardIndexByRowId) {
+      shardIndexByRowId = new Map();
+      for (const [shardIndex, rows] of rowsByShardIndex) indexShard(shardIndex, rows);
+    }
+    return shardIndexByRowId.get(rowId);
+  }
 
   /** Records that the shard on disk holds `rows`. */
   function registerShard(shardIndex, rows) {
-    for (const row of rowsByShardIndex.get(shardIndex) ?? []) shardIndexByRowId.delete(row.id);
-    for (const row of rows) shardIndexByRowId.set(row.id, shardIndex);
+    if (shardIndexByRowId) indexShard(shardIndex, rows);
     rowsByShardIndex.set(shardIndex, rows);
     lastShardIndex = Math.max(lastShardIndex, shardIndex);
   }
@@ -19,8 +32,10 @@ export function createShardedTable({ storage, keyPrefix, shardCapacity }) {
     const changesByShardIndex = new Map();
     let appendOffset = rowsByShardIndex.get(lastShardIndex)?.length ?? 0;
     for (const change of changes) {
-      let shardIndex = shardIndexByRowId.get(change.id);
-      if (shardIndex === undefined) {
+      let shardIndex;
+      if (change.previousRow) {
+        shardIndex = getShardIndex(change.id);
+      } else {
         shardIndex = lastShardIndex + Math.floor(appendOffset / shardCapacity);
         appendOffset += 1;
       }

@@ -2,18 +2,19 @@ import {
   EMPTY_LIBRARY_FILTER,
   flattenSections,
   listLibrarySections,
-  partitionItems,
   SECTION_PREVIEW_ROW_COUNT,
 } from '../../../src/domain/library';
 
 const LIBRARY = {
-  ...partitionItems([
+  saves: [
     { title: 'Lisbon Story', kind: 'film', doneAt: 1 },
     { title: 'Lisbon Poets', kind: 'book', doneAt: null },
     { title: 'Tiles', kind: 'photo', doneAt: null },
+  ],
+  places: [
     { title: 'Lisbon Zoo', kind: 'place', doneAt: 1 },
     { title: 'Lisbon Grill', kind: 'restaurant', doneAt: null },
-  ]),
+  ],
   collections: [{ title: 'Lisbon, slowly', itemIds: [] }],
 };
 

@@ -4,7 +4,12 @@ import { addToCollection, saveCollection, updateCollection } from '../../../src/
 import { selectImports, undoImport } from '../../../src/store/importHistory';
 import { previewImport } from '../../../src/store/importLibrary';
 import { saveItems } from '../../../src/store/items';
-import { createPocketFile, listTitles, readFixture } from '../../support/importFiles';
+import {
+  createPocketFile,
+  createTextFile,
+  listTitles,
+  readFixture,
+} from '../../support/importFiles';
 import { openOfflineAccount } from '../../support/offlineAccount';
 import { getCollectionContents, importFile, listRows, previewFile } from '../../support/transfer';
 
@@ -81,6 +86,15 @@ describe('import', () => {
       createdAt: 1_700_000_000_000,
       doneAt: 1_700_000_000_000,
     });
+  });
+
+  test('stores items oldest first, which is the order of their push', async () => {
+    const rows = ['New,https://example.com/1,1700000000', 'Old,https://example.com/2,1600000000'];
+    const file = createTextFile('pocket.csv', ['title,url,time_added', ...rows].join('\n'));
+
+    await importFile(account, file);
+
+    expect(listTitles([...account.database.getTables().items.values()])).toEqual(['Old', 'New']);
   });
 
   test('files an item that was already saved instead of its copy', async () => {
