@@ -14,6 +14,8 @@ export function createPullWorker(context, tableName) {
   const { backend, connection, database, scheduler, userId } = context;
   // The newest server time that was seen a whole overlap window ago. No earlier row can still commit.
   let settledTime = 0;
+  let cancelSettlingPull = null;
+  let isInBurst = false;
 
   function getCursor() {
     return (
@@ -34,11 +36,25 @@ export function createPullWorker(context, tableName) {
 
   /** Pulls once more after the overlap window, so that the next start has nothing to read again. */
   function scheduleSettlingPull(latestTime) {
-    scheduler.scheduleCall(() => {
-      if (latestTime <= settledTime) return;
+    cancelSettlingPull?.();
+    cancelSettlingPull = scheduler.scheduleCall(() => {
       settledTime = latestTime;
       requestRun();
     }, CURSOR_OVERLAP_MS);
+  }
+
+  // Every pull reads the overlap window again, so a burst such as an import gets settling pulls only.
+  function handleRemoteChange() {
+    if (!isInBurst) requestRun();
+  }
+
+  function scheduleNextPull({ latestTime, pulledCount }) {
+    const wasInBurst = isInBurst;
+    const isSettled = latestTime <= settledTime;
+    isInBurst = !isSettled && pulledCount >= PULL_PAGE_SIZE;
+    if (!isSettled) scheduleSettlingPull(latestTime);
+    // A change during the last pull of a burst was ignored.
+    if (wasInBurst && !isInBurst) requestRun();
   }
 
   async function pullChanges(onProgress) {
@@ -60,7 +76,7 @@ export function createPullWorker(context, tableName) {
       pulledCount += rows.length;
       onProgress?.(pulledCount);
     }
-    if (afterRow) scheduleSettlingPull(afterRow.serverUpdatedAt);
+    scheduleNextPull({ latestTime: afterRow?.serverUpdatedAt ?? 0, pulledCount });
   }
 
   async function restoreWithProgress() {
@@ -84,7 +100,7 @@ export function createPullWorker(context, tableName) {
     // The listener reads one row and only signals a change, so its cost does not grow with the library.
     startListening: () =>
       keepListening(context, (onError) =>
-        backend.watchRows('latestOwnRow', { tableName, userId }, requestRun, onError),
+        backend.watchRows('latestOwnRow', { tableName, userId }, handleRemoteChange, onError),
       ),
   };
 }

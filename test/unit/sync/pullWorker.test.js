@@ -21,6 +21,16 @@ async function createPhoneWithItems(itemCount) {
   return phone;
 }
 
+function recordFetchedRows(phone) {
+  const fetchedRows = [];
+  interceptMethod(phone, 'fetchRows', async ({ sendRequest }) => {
+    const rows = await sendRequest();
+    fetchedRows.push(...rows);
+    return rows;
+  });
+  return fetchedRows;
+}
+
 describe('pull', () => {
   test('restores several pages on a new phone', async () => {
     const phone = await createPhoneWithItems(1100);
@@ -45,12 +55,7 @@ describe('pull', () => {
 
   test('fetches no rows on a start when nothing changed', async () => {
     const phone = await createPhoneWithItems(300);
-    const fetchedRows = [];
-    interceptMethod(phone, 'fetchRows', async ({ sendRequest }) => {
-      const rows = await sendRequest();
-      fetchedRows.push(...rows);
-      return rows;
-    });
+    const fetchedRows = recordFetchedRows(phone);
 
     await phone.restartApp();
     await advanceUntilSettled();
@@ -69,6 +74,55 @@ describe('pull', () => {
     await phone.account.sync.syncNow();
 
     expect(phone.getTables().items.get(item.id)).toBe(item);
+  });
+});
+
+describe('a burst of changes', () => {
+  const BATCH_SIZE = 100;
+
+  /** Commits one batch a second, as the push of an import does. */
+  async function commitBatches(server, batchCount) {
+    for (let batchIndex = 0; batchIndex < batchCount; batchIndex += 1) {
+      const rows = Array.from({ length: BATCH_SIZE }, (_, index) =>
+        buildItem('ana', { id: `${batchIndex}-${index}` }),
+      );
+      server.commitRows('items', rows);
+      await jest.advanceTimersByTimeAsync(1000);
+    }
+  }
+
+  test('reads each row fewer than three times on average', async () => {
+    const phone = await createMemoryPhone();
+    const fetchedRows = recordFetchedRows(phone);
+
+    await commitBatches(phone.server, 50);
+    await advanceUntilSettled();
+
+    expect(fetchedRows.length).toBeLessThan(3 * phone.getTables().items.size);
+  });
+
+  test('is pulled to its last row', async () => {
+    const phone = await createMemoryPhone();
+
+    await commitBatches(phone.server, 12);
+    await advanceUntilSettled();
+
+    expect(phone.getTables().items.size).toBe(12 * BATCH_SIZE);
+  });
+
+  test('does not hide a row that commits during its last pull', async () => {
+    const phone = await createMemoryPhone();
+    await commitBatches(phone.server, 5);
+    const lateRows = [buildItem('ana', { id: 'late' })];
+    interceptMethod(phone, 'fetchRows', async ({ sendRequest }) => {
+      const rows = await sendRequest();
+      if (rows.length === 0) phone.server.commitRows('items', lateRows.splice(0));
+      return rows;
+    });
+
+    await advanceUntilSettled();
+
+    expect(phone.getTables().items.has('late')).toBe(true);
   });
 });
 
