@@ -37,7 +37,7 @@ export function NewCollectionRow(mediaRowProps) {
   );
 }
 
-function IconThumbnail(iconProps) {
+export function IconThumbnail(iconProps) {
   const styles = useStyles(createStyles);
 
   return (

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { FeedAttribution } from './FeedAttribution';
 import { NoteRow } from './NoteRow';
-import { CollectionCover } from '../../components/CollectionCover';
+import { IconThumbnail } from '../../components/collections/CollectionRow';
 import { MediaRow } from '../../components/MediaRow';
 import { SharedItemRow } from '../../components/people/SharedItemRow';
 import { isLatestChangeAnAddition } from '../../domain/feed';
 import { useRow, useTables } from '../../hooks/useAccount';
 import { getFeedItemId, selectFeedSource } from '../../store/feed';
 import { KIND_LABELS } from '../../theme/kinds';
-import { RADII, SIZES, SPACING } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
 
 function SaveRow({ row, nowMs, item }) {
   const description = `saved a ${KIND_LABELS[item.kind].toLowerCase()}`;
@@ -44,7 +44,7 @@ function CollectionRow({ row, nowMs, source: collection, item }) {
         <SharedItemRow item={item} style={styles.subject} />
       ) : (
         <MediaRow
-          leading={<CollectionCover items={[]} height={SIZES.thumbnail} style={styles.cover} />}
+          leading={<IconThumbnail name="albums-outline" tone="accent" />}
           title={collection.title}
           meta="Collection"
           comment={collection.description}
@@ -68,5 +68,4 @@ export const FeedRow = memo(function FeedRow({ row, nowMs }) {
 
 const styles = StyleSheet.create({
   subject: { marginTop: -SPACING.sm },
-  cover: { borderRadius: RADII.thumbnail, width: SIZES.thumbnail },
 });

@@ -94,6 +94,16 @@ test('a collection row offers the added item', async () => {
   expect(app.getByRole('button', { name: 'Save to my library' })).toBeOnTheScreen();
 });
 
+test('the row of an empty collection opens that collection', async () => {
+  const { ana, noor } = await createFollowingPhones({ isLive: true });
+  const collection = await publishCollection(noor);
+  const app = await openCircle(ana);
+
+  await app.pressButton(collection.title);
+
+  expect(await app.findByText('Nothing to see here yet.')).toBeOnTheScreen();
+});
+
 test('a note offers its linked item', async () => {
   const { ana, noor } = await createFollowingPhones({ isLive: true });
   const note = await publishNote(noor, { itemId: (await publishItem(noor, OLD_BOOK_FIELDS)).id });
