@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode from 'react-qr-code';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -61,8 +61,9 @@ export function ShareProfileScreen() {
           <QRCode
             value={profileUrl}
             size={QR_CODE_SIZE}
-            color={LIGHT_COLORS.text}
-            backgroundColor={LIGHT_COLORS.background}
+            level="M"
+            fgColor={LIGHT_COLORS.text}
+            bgColor={LIGHT_COLORS.background}
           />
         </View>
         <AppText selectable variant="caption" tone="secondary" isCentered>
