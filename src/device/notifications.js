@@ -66,6 +66,7 @@ export function createNotifications() {
     requestPermission,
     showNotification,
     subscribeToOpens,
+    dismissNotification: Notifications.dismissNotificationAsync,
     dismissAll: Notifications.dismissAllNotificationsAsync,
   };
 }

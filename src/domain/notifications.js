@@ -1,4 +1,4 @@
-// Each function takes events, newest first, and returns the `{ id, title, body, url }` notifications
+// Each builder takes events, newest first, and returns the `{ id, title, body, url }` notifications
 // for them. A notification replaces the one with the same id in the notification centre.
 import { buildConversationUrl, CIRCLE_URL, CONVERSATIONS_URL } from './deepLinks';
 import { collapseWhitespace, shortenText } from '../../functions/shared/text';
@@ -42,6 +42,10 @@ export function buildNoteNotifications(events) {
   ];
 }
 
+export function getReplyNotificationId(conversationId) {
+  return `conversation_${conversationId}`;
+}
+
 /** An event is `{ person, conversationId, message }`, with one event for each conversation. */
 export function buildReplyNotifications(events) {
   if (events.length > MAX_SEPARATE_CONVERSATION_COUNT) {
@@ -55,7 +59,7 @@ export function buildReplyNotifications(events) {
     ];
   }
   return events.map(({ person, conversationId, message }) => ({
-    id: `conversation_${conversationId}`,
+    id: getReplyNotificationId(conversationId),
     title: `@${person.handle} replied`,
     body: formatBody([message.body]),
     url: buildConversationUrl(conversationId),

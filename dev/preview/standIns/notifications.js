@@ -6,6 +6,7 @@ export function createNotifications(simulator) {
     showNotification: ({ title, body, url }) =>
       simulator.systemEvents.emit({ text: `${title}: ${body}`, notificationUrl: url }),
     subscribeToOpens: simulator.notificationOpens.subscribe,
+    async dismissNotification() {},
     dismissAll: () => simulator.systemEvents.emit({ text: 'Dismissed all notifications' }),
   };
 }

@@ -1,10 +1,16 @@
 import { useEffect } from 'react';
 
 import { describeError } from '../../domain/errors';
+import { getReplyNotificationId } from '../../domain/notifications';
 import { useAccount, useTables } from '../../hooks/useAccount';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useToast } from '../../hooks/useToast';
 import { markConversationsRead, selectConversationSummaries } from '../../store/conversations';
+
+async function markThreadRead(account, conversationId) {
+  await markConversationsRead(account, [conversationId]);
+  await account.device.notifications.dismissNotification(getReplyNotificationId(conversationId));
+}
 
 /** While the screen is visible, keeps the thread live and marks each reply as read. */
 export function useVisibleThread(conversationId) {
@@ -25,7 +31,7 @@ export function useVisibleThread(conversationId) {
 
   useEffect(() => {
     if (!isVisible || !unreadReplyId) return;
-    markConversationsRead(account, [conversationId]).catch((error) =>
+    markThreadRead(account, conversationId).catch((error) =>
       showToast({ message: describeError(error), variant: 'error' }),
     );
   }, [account, conversationId, isVisible, showToast, unreadReplyId]);

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import { selectPreference } from '../../../src/store/preferences';
 import {
@@ -131,6 +131,17 @@ describe('a tapped notification', () => {
 
     expect(await app.findByLabelText('Noor: On Thursday.')).toBeOnTheScreen();
   });
+});
+
+test('reading a thread dismisses its notification', async () => {
+  const phones = await createConversationPhones();
+  const [notification] = await receiveReply(phones);
+
+  await openThread(renderApp(phones.ana), 'Noor');
+
+  await waitFor(() =>
+    expect(phones.ana.device.notifications.dismissedIds).toEqual([notification.id]),
+  );
 });
 
 describe('a reply in the open thread', () => {
