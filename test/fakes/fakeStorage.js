@@ -16,8 +16,9 @@ export function createFakeStorage(entries = []) {
     },
     async setItem(key, value) {
       storage.beforeWrite(key, value);
-      if (Buffer.byteLength(value) > MAX_VALUE_BYTES)
+      if (Buffer.byteLength(value) > MAX_VALUE_BYTES) {
         throw new Error(`Value of ${key} exceeds ${MAX_VALUE_BYTES} bytes`);
+      }
       valuesByKey.set(key, value);
     },
     async removeItem(key) {

@@ -70,8 +70,9 @@ export function createMemoryServer() {
   function createBackend(userId) {
     function readRow(collectionPath, id) {
       const row = tables[collectionPath].get(id) ?? null;
-      if (row?.ownerId && row.ownerId !== userId && !isShared(row))
+      if (row?.ownerId && row.ownerId !== userId && !isShared(row)) {
         throw new BackendError('refused');
+      }
       return row;
     }
 

@@ -70,8 +70,9 @@ export function createFaultInjector(phone) {
     device.storage.setDiskFull(false);
     device.network.setConnected(true);
     for (const resumeRequest of stalledRequests.splice(0)) resumeRequest();
-    if (!phone.account.sync.store.getState().isAuthenticated)
+    if (!phone.account.sync.store.getState().isAuthenticated) {
       await phone.authenticate(phone.user.userId);
+    }
   }
 
   return {

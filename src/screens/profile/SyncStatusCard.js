@@ -29,8 +29,9 @@ function explainStatus({ isOffline, isSessionExpired, localError, failedCount, p
       message: 'Your session has ended. Nothing is lost: sign in again to sync',
     };
   }
-  if (localError)
+  if (localError) {
     return { icon: 'warning-outline', tone: 'warning', message: describeError(localError) };
+  }
   if (pendingCount > 0) {
     return {
       icon: 'cloud-upload-outline',

@@ -28,8 +28,9 @@ function SyncButton({ navigation }) {
     await account.sync.syncNow();
   });
 
-  if (isSessionExpired)
+  if (isSessionExpired) {
     return <Button label="Sign in again" onPress={renewSession} isLoading={isSendingCode} />;
+  }
   return (
     <Button
       label={failedCount > 0 ? 'Retry all' : 'Sync now'}

@@ -10,10 +10,11 @@ export function LocationNotice({ location, position }) {
   const { system } = useDevice();
   const { isLocating, error, addLocation, removeLocation } = location;
 
-  if (isLocating)
+  if (isLocating) {
     return (
       <Banner icon="locate-outline" message="Finding where you are…" onDismiss={removeLocation} />
     );
+  }
 
   if (error) {
     const action =
