@@ -1,5 +1,4 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useRef } from 'react';
 import { View } from 'react-native';
 
@@ -8,15 +7,13 @@ import { FeedFooter } from './FeedFooter';
 import { FeedRow } from './FeedRow';
 import { NotePrompt } from './NotePrompt';
 import { usePinnedFeed } from './usePinnedFeed';
+import { AppList } from '../../components/AppList';
 import { Button } from '../../components/Button';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useStyles } from '../../theme/useStyles';
-
-// FlashList would hide a row that arrives at the top above the viewport. usePinnedFeed decides instead.
-const POSITION_OPTIONS = { disabled: true };
 
 export function FeedList() {
   const styles = useStyles(createStyles);
@@ -30,7 +27,7 @@ export function FeedList() {
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <AppList
         ref={listRef}
         aria-label="Circle activity"
         data={displayedRows}
@@ -45,7 +42,6 @@ export function FeedList() {
           ) : null
         }
         refreshControl={<SyncRefreshControl />}
-        maintainVisibleContentPosition={POSITION_OPTIONS}
         onEndReached={loadOlderPage}
         onScroll={handleScroll}
         contentContainerStyle={styles.content}

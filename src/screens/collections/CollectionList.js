@@ -1,8 +1,8 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { memo, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { CollectionListCard } from '../../components/collections/CollectionListCard';
 import { EmptyState } from '../../components/EmptyState';
 import { SkeletonRows } from '../../components/SkeletonRows';
@@ -10,9 +10,6 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useTablesWhileFocused } from '../../hooks/useTablesWhileFocused';
 import { listLiveRows } from '../../store/selectors';
 import { SPACING } from '../../theme/metrics';
-
-// The default scroll anchoring would leave a new collection above the viewport.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 /** The body of Library's second segment. */
 export function CollectionList() {
@@ -28,12 +25,11 @@ export function CollectionList() {
     );
   }
   return (
-    <FlashList
+    <AppList
       ref={listRef}
       data={collections}
       keyExtractor={(collection) => collection.id}
       renderItem={({ item }) => <OwnCollectionCard collection={item} />}
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       contentContainerStyle={styles.content}
     />
   );

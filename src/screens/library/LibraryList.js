@@ -1,11 +1,11 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { LibraryItem } from './LibraryItem';
 import { LibraryNotices } from './LibraryNotices';
 import { SectionHeading } from './SectionHeading';
+import { AppList } from '../../components/AppList';
 import { CollectionRow } from '../../components/collections/CollectionRow';
 import { useSelectedIds } from '../../components/items/useSelectedIds';
 import { flattenSections, getEntryType, hasSearchQuery } from '../../domain/library';
@@ -14,8 +14,6 @@ import { SPACING } from '../../theme/metrics';
 
 const GRID_COLUMN_COUNT = 2;
 const CELL_PADDING = SPACING.md / 2;
-// By default the list holds its rows in place, which would leave a new save above the viewport.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 /** The sections that match `filter`. Search results are always rows, which show what matched. */
 export function LibraryList({ sections, filter, selection }) {
@@ -65,7 +63,7 @@ export function LibraryList({ sections, filter, selection }) {
   }
 
   return (
-    <FlashList
+    <AppList
       key={isGrid ? 'grid' : 'list'}
       ref={listRef}
       data={entries}
@@ -76,7 +74,6 @@ export function LibraryList({ sections, filter, selection }) {
       renderItem={({ item: entry }) => <View style={styles.cell}>{renderEntry(entry)}</View>}
       ListHeaderComponent={LibraryNotices}
       ListHeaderComponentStyle={styles.cell}
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +5,7 @@ import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
 import { NoteQuote } from './NoteQuote';
 import { OlderMessagesButton } from './OlderMessagesButton';
+import { AppList } from '../../components/AppList';
 import { EmptyState } from '../../components/EmptyState';
 import { PendingPullState } from '../../components/people/PendingPullState';
 import { getMessageTime, isFirstOfDay } from '../../domain/conversations';
@@ -64,7 +64,8 @@ export function MessageList({ conversation, listProps }) {
 
   return (
     <>
-      <FlashList
+      <AppList
+        isPositionMaintained
         data={messages}
         keyExtractor={(message) => message.id}
         renderItem={renderMessage}

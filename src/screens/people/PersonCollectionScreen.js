@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PersonCollectionHeader } from './PersonCollectionHeader';
 import { useSharedCollection } from './useSharedCollection';
+import { AppList } from '../../components/AppList';
 import { useHeroCoverHeight } from '../../components/collections/CollectionHero';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -69,7 +69,7 @@ function PersonCollection({ collection }) {
         isHeroHidden={isCoverHidden}
         onLayout={handleBarLayout}
       />
-      <FlashList
+      <AppList
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={renderEntry}
@@ -78,7 +78,6 @@ function PersonCollection({ collection }) {
         }
         ListFooterComponent={<View style={styles.row}>{renderStatus()}</View>}
         onScroll={handleScroll}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
       />
     </Screen>

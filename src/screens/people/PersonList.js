@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback } from 'react';
 
+import { AppList } from '../../components/AppList';
 import { Handle } from '../../components/Handle';
 import { MediaRow } from '../../components/MediaRow';
 import { PersonAvatar } from '../../components/people/PersonAvatar';
@@ -31,13 +31,12 @@ export function PersonList({ people, ...listProps }) {
   const renderRow = useCallback(({ item }) => <PersonRow person={item} />, []);
 
   return (
-    <FlashList
+    <AppList
       data={people}
       keyExtractor={(person) => person.id}
       renderItem={renderRow}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom, paddingHorizontal: SPACING.screen }}
       {...listProps}
     />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -6,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { OwnCollectionCard, SharedCollectionCard } from './ProfileCollectionCards';
 import { ProfileEmptyState } from './ProfileEmptyState';
 import { ProfileSummary } from './ProfileSummary';
+import { AppList } from '../../components/AppList';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { SafetyMenu } from '../../components/people/SafetyMenu';
@@ -43,7 +43,7 @@ function PersonProfile({ person }) {
           )
         }
       />
-      <FlashList
+      <AppList
         data={collections}
         keyExtractor={(collection) => collection.id}
         renderItem={({ item }) => (
@@ -60,7 +60,6 @@ function PersonProfile({ person }) {
         }
         ListEmptyComponent={<ProfileEmptyState person={person} relation={relation} />}
         refreshControl={<SyncRefreshControl />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom, paddingHorizontal: SPACING.screen }}
       />
     </Screen>

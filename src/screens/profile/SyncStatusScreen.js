@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { SyncStatusCard } from './SyncStatusCard';
 import { UnsyncedRow } from './UnsyncedRow';
+import { AppList } from '../../components/AppList';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -47,7 +47,7 @@ export function SyncStatusScreen({ navigation }) {
   return (
     <Screen>
       <TopBar />
-      <FlashList
+      <AppList
         data={[...failedEntries, ...pendingEntries]}
         keyExtractor={({ tableName, row }) => `${tableName}/${row.id}`}
         renderItem={({ item: entry }) => <UnsyncedRow {...entry} />}

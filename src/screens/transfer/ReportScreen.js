@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Divider';
 import { Screen } from '../../components/Screen';
@@ -36,7 +36,7 @@ export function ReportScreen({ omissionsTitle, omissions, footer, onClose, child
   return (
     <Screen>
       <TopBar leading="close" onLeadingPress={onClose} />
-      <FlashList
+      <AppList
         data={omissions}
         renderItem={renderOmission}
         contentContainerStyle={styles.content}
