@@ -1,3 +1,4 @@
+import { losslessCompressPngSync } from '@napi-rs/image';
 import { encode } from 'fast-png';
 
 import { PALETTE_CHUNK_OFFSET } from '../../src/domain/map/tileFormat.js';
@@ -17,6 +18,14 @@ const BITS_PER_INDEX = 4;
 /** A PNG chunk's length, type and checksum. */
 const CHUNK_OVERHEAD_BYTES = 12;
 
+/** A theme replaces the palette chunk, so compression must keep every index and the bit depth. */
+const COMPRESSION_OPTIONS = {
+  bitDepthReduction: false,
+  colorTypeReduction: false,
+  grayscaleReduction: false,
+  paletteReduction: false,
+};
+
 const KEY_PALETTE = buildPalette(KEY_COLORS);
 const paletteIndexCache = new Map();
 
@@ -31,7 +40,8 @@ export function encodeIndexedPng(canvas) {
     const leftIndex = getPaletteIndex(pixels[2 * index]);
     data[index] = (leftIndex << BITS_PER_INDEX) | getPaletteIndex(pixels[2 * index + 1]);
   }
-  return encodePng({ width, height, data }, TILE_COLORS.light);
+  const png = encodePng({ width, height, data }, TILE_COLORS.light);
+  return losslessCompressPngSync(png, COMPRESSION_OPTIONS);
 }
 
 export function encodePaletteChunk(colors) {
@@ -42,7 +52,7 @@ export function encodePaletteChunk(colors) {
 
 function encodePng(image, colors) {
   const palette = buildPalette(colors);
-  return encode({ ...image, palette, channels: 1, depth: BITS_PER_INDEX }, { zlib: { level: 9 } });
+  return encode({ ...image, palette, channels: 1, depth: BITS_PER_INDEX });
 }
 
 function buildPalette(colors) {
