@@ -21,3 +21,9 @@ textarea {
 div:has([role='dialog']) {
   overflow: clip !important;
 }
+
+/* A covered screen keeps its layout on a phone. Without one, a list measures 0 and mounts every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
