@@ -6,17 +6,14 @@ import { CollectionTopBar } from './CollectionTopBar';
 import { EntryList } from './EntryList';
 import { useOrderedItems } from './useOrderedItems';
 import { useAddEntries } from '../../components/collections/useAddEntries';
-import { EmptyState } from '../../components/EmptyState';
 import { ItemPickerSheet } from '../../components/items/ItemPickerSheet';
 import { Screen } from '../../components/Screen';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { TopBar } from '../../components/TopBar';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { assertCapacity } from '../../domain/collections';
 import { formatCount } from '../../domain/formatCount';
 import { isLiveRow } from '../../domain/rows';
 import { useRow } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
-import { useGoBack } from '../../hooks/useGoBack';
 import { useToast } from '../../hooks/useToast';
 
 export function CollectionDetailScreen({ route }) {
@@ -82,18 +79,13 @@ function CollectionDetail({ collection }) {
 }
 
 function DeletedCollection() {
-  const goBack = useGoBack();
-
   return (
-    <ScrollScreen header={<TopBar />}>
-      <EmptyState
-        icon="albums-outline"
-        stampText="No longer here"
-        title="This collection is gone."
-        accent="gone."
-        message="It was deleted. Its saves are still in your library."
-        action={{ label: 'Go back', onPress: goBack }}
-      />
-    </ScrollScreen>
+    <UnavailableScreen
+      icon="albums-outline"
+      stampText="No longer here"
+      title="This collection is gone."
+      accent="gone."
+      message="It was deleted. Its saves are still in your library."
+    />
   );
 }

@@ -7,39 +7,37 @@ import { MessageList } from './MessageList';
 import { useScrollAnchor } from './useScrollAnchor';
 import { useVisibleThread } from './useVisibleThread';
 import { AppText } from '../../components/AppText';
-import { EmptyState } from '../../components/EmptyState';
 import { PendingPullState } from '../../components/people/PendingPullState';
 import { RelationButton } from '../../components/people/RelationButton';
 import { Screen } from '../../components/Screen';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { TopBar } from '../../components/TopBar';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { getOtherMemberId } from '../../domain/conversations';
 import { useAccount, useRow, useTables } from '../../hooks/useAccount';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
-import { useGoBack } from '../../hooks/useGoBack';
 import { CONVERSATIONS_CURSOR_ID } from '../../store/conversations';
 import { selectBlockedIds } from '../../store/relations';
 import { SPACING } from '../../theme/metrics';
 
 function MissingConversation() {
-  const goBack = useGoBack();
   const hasPulledList = useTables((tables) => tables.cursors.has(CONVERSATIONS_CURSOR_ID));
 
-  return (
-    <ScrollScreen header={<TopBar />}>
-      {hasPulledList ? (
-        <EmptyState
-          icon="chatbubbles-outline"
-          stampText="Return to sender"
-          title="This conversation has ended."
-          accent="ended."
-          message="When someone deletes their account, their conversations go with it."
-          action={{ label: 'Go back', onPress: goBack }}
-        />
-      ) : (
+  if (!hasPulledList) {
+    return (
+      <ScrollScreen header={<TopBar />}>
         <PendingPullState subject="This conversation" />
-      )}
-    </ScrollScreen>
+      </ScrollScreen>
+    );
+  }
+  return (
+    <UnavailableScreen
+      icon="chatbubbles-outline"
+      stampText="Return to sender"
+      title="This conversation has ended."
+      accent="ended."
+      message="When someone deletes their account, their conversations go with it."
+    />
   );
 }
 

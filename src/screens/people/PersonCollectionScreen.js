@@ -10,14 +10,12 @@ import { ErrorState } from '../../components/ErrorState';
 import { HeroTopBar } from '../../components/HeroTopBar';
 import { SharedItemRow } from '../../components/people/SharedItemRow';
 import { Screen } from '../../components/Screen';
-import { ScrollScreen } from '../../components/ScrollScreen';
 import { SkeletonRows } from '../../components/SkeletonRows';
-import { TopBar } from '../../components/TopBar';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { describeError } from '../../domain/errors';
 import { formatCount } from '../../domain/formatCount';
 import { useRow } from '../../hooks/useAccount';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
-import { useGoBack } from '../../hooks/useGoBack';
 import { useLayoutHeight } from '../../hooks/useLayoutHeight';
 import { SPACING } from '../../theme/metrics';
 
@@ -86,19 +84,15 @@ function PersonCollection({ collection }) {
 
 export function PersonCollectionScreen({ route }) {
   const collection = useRow('circleCollections', route.params.collectionId);
-  const goBack = useGoBack();
 
   if (collection) return <PersonCollection collection={collection} />;
   return (
-    <ScrollScreen header={<TopBar />}>
-      <EmptyState
-        icon="lock-closed-outline"
-        title="This collection is no longer shared."
-        accent="shared."
-        message="Anything you saved from it is still in your library."
-        action={{ label: 'Go back', onPress: goBack }}
-      />
-    </ScrollScreen>
+    <UnavailableScreen
+      icon="lock-closed-outline"
+      title="This collection is no longer shared."
+      accent="shared."
+      message="Anything you saved from it is still in your library."
+    />
   );
 }
 
