@@ -7,9 +7,7 @@ import { useOpenInMaps } from './useOpenInMaps';
 import { useSavePin } from './useSavePin';
 import { formatCoordinates, formatDecimalCoordinates } from '../../domain/map/format';
 import { hasPin } from '../../domain/map/geodesy';
-import { useAction } from '../../hooks/useAction';
-import { useDevice } from '../../hooks/useRuntime';
-import { useToast } from '../../hooks/useToast';
+import { useCopyText } from '../../hooks/useCopyText';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -54,15 +52,14 @@ export function PlaceMapCard({ item, isOwn, style }) {
 }
 
 function AddressRow({ item }) {
-  const { clipboard } = useDevice();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const openInMaps = useOpenInMaps(item);
   const pinText = hasPin(item) ? formatCoordinates(item) : 'No pin yet';
 
-  const [copyLocation] = useAction(async () => {
-    await clipboard.writeText(item.address || formatDecimalCoordinates(item));
-    showToast({ message: item.address ? 'Address copied' : 'Coordinates copied' });
-  });
+  function copyLocation() {
+    if (item.address) copyText(item.address, 'Address');
+    else copyText(formatDecimalCoordinates(item), 'Coordinates');
+  }
 
   return (
     <View style={styles.addressRow}>

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { useCopyLink } from './useCopyLink';
 import { IconButton } from '../../components/IconButton';
 import { useAction } from '../../hooks/useAction';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { useCopyLink } from '../../hooks/useCopyText';
 import { useDevice } from '../../hooks/useRuntime';
 import { useStyles } from '../../theme/useStyles';
 

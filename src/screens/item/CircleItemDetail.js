@@ -3,7 +3,6 @@ import { useState } from 'react';
 
 import { ItemLayout } from './ItemLayout';
 import { SourceLinkRow } from './SourceLinkRow';
-import { useCopyLink } from './useCopyLink';
 import { isPlaceKind } from '../../../functions/shared/kinds';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -12,6 +11,7 @@ import { PersonAvatar } from '../../components/people/PersonAvatar';
 import { ReportSheet } from '../../components/people/ReportSheet';
 import { ResaveButton } from '../../components/people/ResaveButton';
 import { useRow } from '../../hooks/useAccount';
+import { useCopyLink } from '../../hooks/useCopyText';
 
 /** A followed person's item, which the user can only read, re-save, share or report. */
 export function CircleItemDetail({ item }) {

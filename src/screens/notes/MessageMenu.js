@@ -5,19 +5,13 @@ import { ReportSheet } from '../../components/people/ReportSheet';
 import { formatMessageTime, getMessageTime } from '../../domain/conversations';
 import { formatDayHeading } from '../../domain/timeLabels';
 import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { useToast } from '../../hooks/useToast';
+import { useCopyText } from '../../hooks/useCopyText';
 
 /** The time and the actions of `message`. The menu is closed while `message` is null. */
 export function MessageMenu({ message, onClose }) {
-  const { device, userId } = useAccount();
-  const showToast = useToast();
+  const { userId } = useAccount();
+  const copyText = useCopyText();
   const [reportTarget, setReportTarget] = useState(null);
-
-  const [copyText] = useAction(async (text) => {
-    await device.clipboard.writeText(text);
-    showToast({ message: 'Message copied' });
-  });
 
   function startReport({ id, conversationId }) {
     setReportTarget({ targetType: 'message', targetId: id, conversationId });
@@ -31,7 +25,11 @@ export function MessageMenu({ message, onClose }) {
           onClose={onClose}
           title={`${formatDayHeading(getMessageTime(message))}, ${formatMessageTime(message)}`}
           actions={[
-            { label: 'Copy text', icon: 'copy-outline', onPress: () => copyText(message.body) },
+            {
+              label: 'Copy text',
+              icon: 'copy-outline',
+              onPress: () => copyText(message.body, 'Message'),
+            },
             message.senderId !== userId && {
               label: 'Report this message',
               icon: 'flag-outline',

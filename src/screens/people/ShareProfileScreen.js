@@ -12,7 +12,7 @@ import { TopBar } from '../../components/TopBar';
 import { buildProfileUrl } from '../../domain/deepLinks';
 import { useAccount, useRow } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
-import { useToast } from '../../hooks/useToast';
+import { useCopyLink } from '../../hooks/useCopyText';
 import { LIGHT_COLORS } from '../../theme/colors';
 import { useStyles } from '../../theme/useStyles';
 
@@ -21,17 +21,13 @@ const QR_CODE_SIZE = 176;
 export function ShareProfileScreen() {
   const styles = useStyles(createStyles);
   const { device, userId } = useAccount();
-  const showToast = useToast();
   const profile = useRow('profile', userId);
   const profileUrl = buildProfileUrl(profile.handle);
 
   const [shareLink] = useAction(() =>
     device.shares.shareText(`I’m @${profile.handle} on Findling: ${profileUrl}`),
   );
-  const [copyLink] = useAction(async () => {
-    await device.clipboard.writeText(profileUrl);
-    showToast({ message: 'Link copied' });
-  });
+  const copyLink = useCopyLink(profileUrl);
 
   return (
     <ScrollScreen
