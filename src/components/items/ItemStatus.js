@@ -1,9 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getDoneLabel } from '../../domain/itemText';
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { retryFailedRow } from '../../store/unsyncedRows';
+import { useRetryRow } from '../../hooks/useFailedRow';
 import { SPACING } from '../../theme/metrics';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -37,8 +35,7 @@ function StatusMark({ label, ...iconProps }) {
 }
 
 function RetryButton({ item }) {
-  const account = useAccount();
-  const [retryPush] = useAction(() => retryFailedRow(account, 'items', item.id));
+  const retryRow = useRetryRow('items', item.id);
 
   return (
     <IconButton
@@ -46,7 +43,7 @@ function RetryButton({ item }) {
       tone="danger"
       icon="refresh"
       label={`Retry syncing ${item.title}`}
-      onPress={retryPush}
+      onPress={retryRow}
       style={styles.retryButton}
     />
   );

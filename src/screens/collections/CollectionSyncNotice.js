@@ -1,13 +1,9 @@
 import { Banner } from '../../components/Banner';
+import { FailedRowBanner } from '../../components/FailedRowBanner';
 import { describeExcessEntries } from '../../domain/collections';
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { retryFailedRow } from '../../store/unsyncedRows';
 
 /** Says why the collection cannot be pushed, and what to do. `onEdit` shows the remove buttons. */
 export function CollectionSyncNotice({ collection, onEdit }) {
-  const account = useAccount();
-  const [retryPush] = useAction(() => retryFailedRow(account, 'collections', collection.id));
   const excessText = describeExcessEntries(collection);
 
   if (excessText) {
@@ -22,11 +18,11 @@ export function CollectionSyncNotice({ collection, onEdit }) {
   }
   if (collection.syncState !== 'failed') return null;
   return (
-    <Banner
-      tone="danger"
+    <FailedRowBanner
+      tableName="collections"
+      rowId={collection.id}
       title="This collection didn’t sync"
       message="Your changes are still on this phone."
-      action={{ label: 'Retry', icon: 'refresh', onPress: retryPush }}
     />
   );
 }

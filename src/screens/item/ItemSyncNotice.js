@@ -1,19 +1,14 @@
 import { Banner } from '../../components/Banner';
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
+import { FailedRowBanner } from '../../components/FailedRowBanner';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { retryFailedRow } from '../../store/unsyncedRows';
 
 export function FailedItemNotice({ item }) {
-  const account = useAccount();
-  const [retryPush] = useAction(() => retryFailedRow(account, 'items', item.id));
-
   return (
-    <Banner
-      tone="danger"
+    <FailedRowBanner
+      tableName="items"
+      rowId={item.id}
       title="This save didn’t sync"
       message="It’s still on this phone."
-      action={{ label: 'Retry', icon: 'refresh', onPress: retryPush }}
     />
   );
 }

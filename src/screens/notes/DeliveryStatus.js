@@ -4,10 +4,7 @@ import { usePendingCondition } from './usePendingCondition';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
-import { discardFailedRow, retryFailedRow } from '../../store/unsyncedRows';
+import { useDiscardRow, useRetryRow } from '../../hooks/useFailedRow';
 import { SPACING } from '../../theme/metrics';
 
 const ROW_NOUNS = { messages: 'message', notes: 'note' };
@@ -35,19 +32,12 @@ export function PendingStatus({ style }) {
 
 /** Retry and Discard for a failed row of the table 'messages' or 'notes'. */
 export function FailedStatus({ tableName, rowId }) {
-  const account = useAccount();
-  const requestConfirmation = useConfirm();
   const noun = ROW_NOUNS[tableName];
 
-  const [retryRow] = useAction(() => retryFailedRow(account, tableName, rowId));
-  const [discardRow] = useAction(async () => {
-    const answer = await requestConfirmation({
-      title: `Discard this ${noun}?`,
-      message: 'It was never sent, so it will be gone for good.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (answer === 'confirm') await discardFailedRow(account, tableName, rowId);
+  const retryRow = useRetryRow(tableName, rowId);
+  const discardRow = useDiscardRow(tableName, rowId, {
+    title: `Discard this ${noun}?`,
+    message: 'It was never sent, so it will be gone for good.',
   });
 
   return (

@@ -7,10 +7,8 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { describeExcessEntries } from '../../domain/collections';
-import { useAccount, useRow } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
-import { discardFailedRow, retryFailedRow } from '../../store/unsyncedRows';
+import { useRow } from '../../hooks/useAccount';
+import { useDiscardRow, useRetryRow } from '../../hooks/useFailedRow';
 import { SPACING } from '../../theme/metrics';
 
 const TITLE_PREVIEW_LENGTH = 60;
@@ -32,19 +30,12 @@ function describeRowState(tableName, row) {
 }
 
 function FailedRowActions({ tableName, row, title }) {
-  const account = useAccount();
-  const requestConfirmation = useConfirm();
-  const [retryRow] = useAction(() => retryFailedRow(account, tableName, row.id));
-  const [discardRow] = useAction(async () => {
-    const choice = await requestConfirmation({
-      title: 'Discard this change?',
-      message: row.baseRow
-        ? 'It goes back to how it was at the last sync.'
-        : 'It exists only on this phone, so it will be gone for good.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (choice === 'confirm') await discardFailedRow(account, tableName, row.id);
+  const retryRow = useRetryRow(tableName, row.id);
+  const discardRow = useDiscardRow(tableName, row.id, {
+    title: 'Discard this change?',
+    message: row.baseRow
+      ? 'It goes back to how it was at the last sync.'
+      : 'It exists only on this phone, so it will be gone for good.',
   });
 
   return (
