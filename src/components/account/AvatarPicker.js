@@ -1,81 +1,48 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
+import { usePickPhoto } from '../../hooks/usePickPhoto';
 import { useStyles } from '../../theme/useStyles';
-import { ActionMenu } from '../ActionMenu';
-import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
-
-const AVATAR_SIZE = 84;
+import { PHOTO_PREVIEW_SIZE, PhotoField } from '../PhotoField';
 
 /** `onChange` receives the URI of the picked photo, or null when the photo is removed. */
 export function AvatarPicker({ imageUri, name, onChange }) {
   const styles = useStyles(createStyles);
-  const { device, userId } = useAccount();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const label = imageUri ? 'Change photo' : 'Add a photo';
-
-  const [pickPhoto] = useAction(async () => {
-    const [pickedUri] = await device.photos.pickFromLibrary({ maxCount: 1 });
-    if (pickedUri) onChange(pickedUri);
-  });
+  const { userId } = useAccount();
+  const pickPhoto = usePickPhoto();
 
   return (
-    <>
-      <Touchable
-        label={label}
-        onPress={imageUri ? () => setIsMenuOpen(true) : pickPhoto}
-        style={styles.row}
-      >
-        {imageUri ? (
-          <Avatar id={userId} name={name} imageUri={imageUri} size={AVATAR_SIZE} />
-        ) : (
-          <View style={styles.placeholder}>
-            <Icon name="camera-outline" size={24} tone="secondary" />
-          </View>
-        )}
-        <View style={styles.texts}>
-          <AppText variant="title">{label}</AppText>
-          <AppText variant="caption" tone="secondary">
-            Optional
-          </AppText>
+    <PhotoField
+      imageUri={imageUri}
+      hint="Optional"
+      menuTitle="Your photo"
+      sources={[{ label: 'Choose another', icon: 'image-outline', requestUri: pickPhoto }]}
+      onChange={onChange}
+    >
+      {imageUri ? (
+        <Avatar id={userId} name={name} imageUri={imageUri} size={PHOTO_PREVIEW_SIZE} />
+      ) : (
+        <View style={styles.placeholder}>
+          <Icon name="camera-outline" size={24} tone="secondary" />
         </View>
-      </Touchable>
-      <ActionMenu
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        title="Your photo"
-        actions={[
-          { label: 'Choose another', icon: 'image-outline', onPress: pickPhoto },
-          {
-            label: 'Remove photo',
-            icon: 'trash-outline',
-            isDestructive: true,
-            onPress: () => onChange(null),
-          },
-        ]}
-      />
-    </>
+      )}
+    </PhotoField>
   );
 }
 
-function createStyles({ colors, radii, sizes, spacing }) {
+function createStyles({ colors, radii, sizes }) {
   return {
-    row: { alignItems: 'center', flexDirection: 'row', gap: spacing.lg },
     placeholder: {
       alignItems: 'center',
       borderColor: colors.textMuted,
       borderRadius: radii.full,
       borderStyle: 'dashed',
       borderWidth: sizes.hairline,
-      height: AVATAR_SIZE,
+      height: PHOTO_PREVIEW_SIZE,
       justifyContent: 'center',
-      width: AVATAR_SIZE,
+      width: PHOTO_PREVIEW_SIZE,
     },
-    texts: { flex: 1 },
   };
 }
