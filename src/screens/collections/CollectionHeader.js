@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { CollectionSyncNotice } from './CollectionSyncNotice';
-import { isPlaceKind } from '../../../functions/shared/kinds';
 import { Button } from '../../components/Button';
 import { CollectionHero } from '../../components/collections/CollectionHero';
+import { CollectionMapButton } from '../../components/collections/CollectionMapButton';
 import { EmptyState } from '../../components/EmptyState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { isHiddenEntry, isVisibleToFollowers } from '../../domain/collections';
@@ -32,9 +31,11 @@ export function CollectionHeader({ collection, items, isEditing, onEditingChange
         ) : (
           <View>
             <View style={styles.buttons}>
-              {items.some((item) => isPlaceKind(item.kind)) && (
-                <MapButton collectionId={collection.id} />
-              )}
+              <CollectionMapButton
+                collectionId={collection.id}
+                items={items}
+                style={styles.button}
+              />
               <Button variant="secondary" size="small" style={styles.button} {...addAction} />
             </View>
             <SectionHeader
@@ -53,21 +54,6 @@ export function CollectionHeader({ collection, items, isEditing, onEditingChange
         )}
       </View>
     </>
-  );
-}
-
-function MapButton({ collectionId }) {
-  const navigation = useNavigation();
-
-  return (
-    <Button
-      variant="inverse"
-      size="small"
-      icon="map-outline"
-      label="Show on map"
-      onPress={() => navigation.popTo('Tabs', { screen: 'Map', params: { collectionId } })}
-      style={styles.button}
-    />
   );
 }
 

@@ -9,28 +9,21 @@ import { HeroTopBar } from '../../components/HeroTopBar';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { formatItemShareText } from '../../domain/itemText';
 import { useAction } from '../../hooks/useAction';
-import { useLayoutHeight } from '../../hooks/useLayoutHeight';
+import { useHeroScroll } from '../../hooks/useHeroScroll';
 import { useDevice } from '../../hooks/useRuntime';
 import { SPACING } from '../../theme/metrics';
 
 /** What every Item detail shows: hero, heading and comment, then `children`, under a floating bar. */
 export function ItemLayout({ item, hasCredit, menuActions, footer, children }) {
   const { shares } = useDevice();
-  const heroHeight = useItemHeroHeight(item);
-  const [barHeight, handleBarLayout] = useLayoutHeight();
-  const [isHeroHidden, setIsHeroHidden] = useState(false);
+  const { topBarProps, handleScroll } = useHeroScroll(useItemHeroHeight(item));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [shareItem] = useAction(() => shares.shareText(formatItemShareText(item)));
-
-  function handleScroll({ nativeEvent }) {
-    setIsHeroHidden(nativeEvent.contentOffset.y > heroHeight - barHeight);
-  }
 
   const header = (
     <HeroTopBar
       title={item.title}
-      isHeroHidden={isHeroHidden}
-      onLayout={handleBarLayout}
+      {...topBarProps}
       actions={[
         { icon: 'share-outline', label: 'Share', onPress: shareItem },
         { icon: 'ellipsis-horizontal', label: 'More', onPress: () => setIsMenuOpen(true) },

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { isPlaceKind } from '../../../functions/shared/kinds';
 import { Button } from '../../components/Button';
 import { CollectionHero } from '../../components/collections/CollectionHero';
+import { CollectionMapButton } from '../../components/collections/CollectionMapButton';
 import { Handle } from '../../components/Handle';
 import { SectionHeader } from '../../components/SectionHeader';
 import { formatCount } from '../../domain/formatCount';
@@ -24,18 +24,7 @@ export function PersonCollectionHeader({ collection, items, entryCount }) {
       <CollectionHero collection={collection} items={items} label={label} />
       <View style={styles.body}>
         <View style={styles.actions}>
-          {items.some((item) => isPlaceKind(item.kind)) && (
-            <Button
-              label="Show on map"
-              icon="map-outline"
-              variant="inverse"
-              size="small"
-              onPress={() =>
-                navigation.popTo('Tabs', { screen: 'Map', params: { collectionId: collection.id } })
-              }
-              style={styles.action}
-            />
-          )}
+          <CollectionMapButton collectionId={collection.id} items={items} style={styles.action} />
           <Button
             label="View profile"
             icon="person-outline"

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PersonCollectionHeader } from './PersonCollectionHeader';
@@ -16,7 +15,7 @@ import { describeError } from '../../domain/errors';
 import { formatCount } from '../../domain/formatCount';
 import { useRow } from '../../hooks/useAccount';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
-import { useLayoutHeight } from '../../hooks/useLayoutHeight';
+import { useHeroScroll } from '../../hooks/useHeroScroll';
 import { SPACING } from '../../theme/metrics';
 
 const MAX_SKELETON_ROW_COUNT = 4;
@@ -28,13 +27,7 @@ function renderEntry({ item }) {
 function PersonCollection({ collection }) {
   const paddingBottom = useBottomPadding();
   const { items, entryCount, uncheckedCount, error, reload } = useSharedCollection(collection);
-  const coverHeight = useHeroCoverHeight();
-  const [barHeight, handleBarLayout] = useLayoutHeight();
-  const [isCoverHidden, setIsCoverHidden] = useState(false);
-
-  function handleScroll({ nativeEvent }) {
-    setIsCoverHidden(nativeEvent.contentOffset.y > coverHeight - barHeight);
-  }
+  const { topBarProps, handleScroll } = useHeroScroll(useHeroCoverHeight());
 
   function renderStatus() {
     if (entryCount === 0) {
@@ -61,12 +54,7 @@ function PersonCollection({ collection }) {
 
   return (
     <Screen edges={[]}>
-      <HeroTopBar
-        title={collection.title}
-        hasImage={items.length > 0}
-        isHeroHidden={isCoverHidden}
-        onLayout={handleBarLayout}
-      />
+      <HeroTopBar title={collection.title} hasImage={items.length > 0} {...topBarProps} />
       <AppList
         data={items}
         keyExtractor={(item) => item.id}
