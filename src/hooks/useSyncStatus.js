@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import { useAccount, useTables } from './useAccount';
 import { describeSyncStatus } from '../domain/syncStatus';
+import { hasPulledOwnRows } from '../store/selectors';
 import { selectFailedCount, selectPendingCount } from '../store/unsyncedRows';
 
 export function useSyncStatus() {
@@ -14,7 +15,7 @@ export function useSyncStatus() {
     localError,
     pendingCount: useTables(selectPendingCount),
     failedCount: useTables(selectFailedCount),
-    isRestoring: useTables((tables) => !tables.cursors.get('items')?.isComplete),
+    isRestoring: useTables((tables) => !hasPulledOwnRows(tables, 'items')),
     restoreProgress,
   };
   return { ...status, label: describeSyncStatus(status) };

@@ -14,6 +14,10 @@ import {
 /** Every conversation last changed up to the cursor's server time `newestTime` is on the phone. */
 export const CONVERSATIONS_CURSOR_ID = 'conversations';
 
+export function hasPulledConversations(tables) {
+  return tables.cursors.has(CONVERSATIONS_CURSOR_ID);
+}
+
 function summarizeConversation(conversation, { messageTable, blockedIds, userId }) {
   const { id, lastMessage, readUntil = 0 } = conversation;
   const personId = getOtherMemberId(conversation, userId);
@@ -54,8 +58,9 @@ export function selectConversationSummaries(tables, userId) {
 export function openConversation({ database, userId }, note) {
   return database.write((batch) => {
     const conversation = createConversation({ note, replierId: userId });
-    if (!batch.getRow('conversations', conversation.id))
+    if (!batch.getRow('conversations', conversation.id)) {
       batch.putRow('conversations', conversation);
+    }
     return conversation.id;
   });
 }

@@ -1,3 +1,4 @@
+import { findLiveRow, selectItem } from './selectors';
 import { deleteRowsWithUndo, restoreDeletedRows } from './undo';
 import { putValue } from './values';
 import { noteBodySchema } from '../../functions/shared/schemas';
@@ -8,18 +9,13 @@ import { parseInput } from '../domain/validation';
 /** Holds the `{ body, itemId }` of the note that is being written. */
 export const NOTE_DRAFT_KEY = 'noteDraft';
 
-function findLiveRow(id, ownTable, circleTable) {
-  const row = ownTable.get(id) ?? circleTable.get(id);
-  return isLiveRow(row) ? row : undefined;
-}
-
 /** Returns the user's or another person's note, or undefined once it is deleted or hidden. */
 export function selectNote(tables, noteId) {
   return findLiveRow(noteId, tables.notes, tables.circleNotes);
 }
 
 export function selectLinkedItem(tables, noteId) {
-  return findLiveRow(selectNote(tables, noteId)?.itemId, tables.items, tables.circleItems);
+  return selectItem(tables, selectNote(tables, noteId)?.itemId);
 }
 
 /**

@@ -1,9 +1,8 @@
 import memoizeOne from 'memoize-one';
 
-import { getFolloweeCursorId } from './circleRows';
 import { defineSortedList } from './database/sortedLists';
-import { hasPulledRelations, selectFolloweeIds } from './relations';
-import { listCollectionItems } from './selectors';
+import { hasPulledFollowees, selectFolloweeIds } from './relations';
+import { findLiveRow, hasPulledOwnRows, listCollectionItems } from './selectors';
 import { isPlaceKind } from '../../functions/shared/kinds';
 import { compareNewestFirst, isLiveRow } from '../domain/rows';
 
@@ -28,9 +27,7 @@ const listFollowedPlaces = memoizeOne((circleItemTable, followeeIds) =>
 
 /** Returns the user's or a followed person's collection, or undefined once it is gone. */
 export function selectMapCollection(tables, collectionId) {
-  const collection =
-    tables.collections.get(collectionId) ?? tables.circleCollections.get(collectionId);
-  return isLiveRow(collection) ? collection : undefined;
+  return findLiveRow(collectionId, tables.collections, tables.circleCollections);
 }
 
 /** Returns the places of `collectionId` if it exists, else those of `scope`: 'mine' or 'circle'. */
@@ -47,10 +44,5 @@ export function selectPlaces(tables, { scope = 'mine', collectionId } = {}) {
 
 /** Whether this phone has finished its first pull of the places of `scope`. */
 export function hasPulledPlaces(tables, scope) {
-  if (scope === 'mine') return Boolean(tables.cursors.get('items')?.isComplete);
-  const followeeIds = [...selectFolloweeIds(tables)];
-  return (
-    hasPulledRelations(tables) &&
-    followeeIds.every((id) => tables.cursors.has(getFolloweeCursorId(id)))
-  );
+  return scope === 'mine' ? hasPulledOwnRows(tables, 'items') : hasPulledFollowees(tables);
 }

@@ -1,5 +1,6 @@
 import memoizeOne from 'memoize-one';
 
+import { getFolloweeCursorId } from './circleRows';
 import { listLiveRows, memoizeByIdentity } from './selectors';
 import { joinIds } from '../../functions/shared/documentIds';
 import { UserFacingError } from '../domain/errors';
@@ -49,6 +50,12 @@ export function selectRelation(tables, personId) {
 
 export function hasPulledRelations(tables) {
   return tables.cursors.has(RELATIONS_CURSOR_ID);
+}
+
+/** Whether this phone has pulled the places and collections of everyone whom the user follows. */
+export function hasPulledFollowees(tables) {
+  const cursorIds = [...selectFolloweeIds(tables)].map(getFolloweeCursorId);
+  return hasPulledRelations(tables) && cursorIds.every((cursorId) => tables.cursors.has(cursorId));
 }
 
 /** Also stores the profile, so that lists can name the person before the next sync. */

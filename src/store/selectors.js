@@ -28,3 +28,18 @@ export function listCollectionItems(collection, itemTable) {
 export function selectPerson(tables, userId) {
   return tables.profile.get(userId) ?? tables.people.get(userId);
 }
+
+/** Returns the user's row or another person's, or undefined when it is deleted or not stored. */
+export function findLiveRow(id, ownTable, circleTable) {
+  const row = ownTable.get(id) ?? circleTable.get(id);
+  return isLiveRow(row) ? row : undefined;
+}
+
+export function selectItem(tables, itemId) {
+  return findLiveRow(itemId, tables.items, tables.circleItems);
+}
+
+/** Whether this phone has finished its first pull of the user's items, collections or notes. */
+export function hasPulledOwnRows(tables, tableName) {
+  return Boolean(tables.cursors.get(tableName)?.isComplete);
+}

@@ -5,9 +5,8 @@ import { CIRCLE_WINDOW_DAYS } from '../../../functions/shared/limits';
 import { EmptyState } from '../../components/EmptyState';
 import { PendingPullState } from '../../components/people/PendingPullState';
 import { useTables } from '../../hooks/useAccount';
-import { getFolloweeCursorId } from '../../store/circleRows';
 import { FEED_CURSOR_ID } from '../../store/feed';
-import { hasPulledRelations, selectFolloweeIds } from '../../store/relations';
+import { hasPulledFollowees, selectFolloweeIds } from '../../store/relations';
 
 const NO_FOLLOWS_TEXTS = {
   title: 'Follow people whose taste you trust.',
@@ -22,8 +21,7 @@ const NO_ACTIVITY_TEXTS = {
 };
 
 function isFeedLoaded(tables) {
-  const cursorIds = [FEED_CURSOR_ID, ...[...selectFolloweeIds(tables)].map(getFolloweeCursorId)];
-  return hasPulledRelations(tables) && cursorIds.every((cursorId) => tables.cursors.has(cursorId));
+  return tables.cursors.has(FEED_CURSOR_ID) && hasPulledFollowees(tables);
 }
 
 export function FeedEmptyState() {

@@ -1,8 +1,7 @@
-import { isLiveRow } from '../../domain/rows';
 import { useTables } from '../../hooks/useAccount';
+import { selectItem } from '../../store/selectors';
 
-/** Returns the user's own item or a followed person's, or null when it is deleted or not stored. */
+/** Returns the user's own item or a followed person's, or undefined once it is gone. */
 export function useItem(itemId) {
-  const item = useTables((tables) => tables.items.get(itemId) ?? tables.circleItems.get(itemId));
-  return isLiveRow(item) ? item : null;
+  return useTables((tables) => selectItem(tables, itemId));
 }

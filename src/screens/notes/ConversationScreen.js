@@ -16,12 +16,12 @@ import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { getOtherMemberId } from '../../domain/conversations';
 import { useAccount, useRow, useTables } from '../../hooks/useAccount';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
-import { CONVERSATIONS_CURSOR_ID } from '../../store/conversations';
+import { hasPulledConversations } from '../../store/conversations';
 import { selectBlockedIds } from '../../store/relations';
 import { SPACING } from '../../theme/metrics';
 
 function MissingConversation() {
-  const hasPulledList = useTables((tables) => tables.cursors.has(CONVERSATIONS_CURSOR_ID));
+  const hasPulledList = useTables(hasPulledConversations);
 
   if (!hasPulledList) {
     return (

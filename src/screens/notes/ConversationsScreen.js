@@ -9,14 +9,14 @@ import { useAccount, useTables } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import {
-  CONVERSATIONS_CURSOR_ID,
+  hasPulledConversations,
   markConversationsRead,
   selectConversationSummaries,
 } from '../../store/conversations';
 import { SPACING } from '../../theme/metrics';
 
 function NoConversations({ onWriteNote }) {
-  const hasPulledList = useTables((tables) => tables.cursors.has(CONVERSATIONS_CURSOR_ID));
+  const hasPulledList = useTables(hasPulledConversations);
 
   if (!hasPulledList) return <PendingPullState subject="Your conversations" />;
   return (

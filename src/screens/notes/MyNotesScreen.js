@@ -5,12 +5,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { PendingPullState } from '../../components/people/PendingPullState';
 import { ScreenIntro } from '../../components/ScreenIntro';
 import { useTables } from '../../hooks/useAccount';
-import { listLiveRows } from '../../store/selectors';
+import { hasPulledOwnRows, listLiveRows } from '../../store/selectors';
 import { SPACING } from '../../theme/metrics';
 
 export function MyNotesScreen({ navigation }) {
   const notes = useTables((tables) => listLiveRows(tables.notes));
-  const hasPulledNotes = useTables((tables) => tables.cursors.get('notes')?.isComplete);
+  const hasPulledNotes = useTables((tables) => hasPulledOwnRows(tables, 'notes'));
   const writeAction = {
     label: 'Write a note',
     icon: 'create-outline',
