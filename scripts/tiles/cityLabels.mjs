@@ -17,7 +17,7 @@ const CAPITAL_FEATURE_CODE = 'PPLC';
 const SETTLEMENT_FEATURE_CODE = /^PPL(C|G|A\d?)?$/;
 const SPACING_PIXELS = { x: 34, y: 38 };
 
-export const LABEL_STYLES = {
+const LABEL_STYLES = {
   major: { font: '25px GeistSemiBold', opacity: 1, dotRadius: 5 },
   minor: { font: '22px GeistMedium', opacity: 0.68, dotRadius: 3.5 },
 };

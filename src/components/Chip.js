@@ -1,19 +1,11 @@
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
-import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { useStyles } from '../theme/useStyles';
 
 /** A 34 pt pill inside a 44 pt target. `role` is 'button', 'radio' or 'checkbox'. */
-export function Chip({
-  label,
-  icon,
-  role = 'button',
-  isSelected = false,
-  style,
-  ...touchableProps
-}) {
+export function Chip({ label, role = 'button', isSelected = false, ...touchableProps }) {
   const styles = useStyles(createStyles);
   const tone = isSelected ? 'onAccent' : 'secondary';
   const selectionProps =
@@ -23,12 +15,11 @@ export function Chip({
     <Touchable
       label={label}
       role={role}
-      style={[styles.target, style]}
+      style={styles.target}
       {...selectionProps}
       {...touchableProps}
     >
       <View style={[styles.pill, isSelected && styles.selected]}>
-        {icon && <Icon name={icon} size={14} tone={tone} />}
         <AppText variant="label" tone={tone} numberOfLines={1}>
           {label}
         </AppText>
@@ -46,7 +37,6 @@ function createStyles({ colors, radii, sizes, spacing }) {
       borderRadius: radii.full,
       borderWidth: sizes.hairline,
       flexDirection: 'row',
-      gap: 6,
       justifyContent: 'center',
       minHeight: 34,
       paddingHorizontal: spacing.md,

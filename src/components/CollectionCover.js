@@ -8,12 +8,12 @@ import { useStyles } from '../theme/useStyles';
 export const COVER_CELL_COUNT = 5;
 
 /** A mosaic of one large and up to four small `items`. The last cell counts those that do not fit. */
-export function CollectionCover({ items, totalCount = items.length, height = 164, style }) {
+export function CollectionCover({ items, totalCount = items.length, height = 164 }) {
   const styles = useStyles(createStyles);
 
   if (items.length === 0) {
     return (
-      <View style={[styles.placeholder, { height }, style]}>
+      <View style={[styles.placeholder, { height }]}>
         <Icon name="albums-outline" size={36} tone="muted" />
       </View>
     );
@@ -47,7 +47,7 @@ export function CollectionCover({ items, totalCount = items.length, height = 164
   const topCellCount = Math.floor(smallCells.length / 2);
 
   return (
-    <View style={[styles.cover, { height }, style]}>
+    <View style={[styles.cover, { height }]}>
       {largeCell}
       {smallCells.length > 0 && (
         <View style={styles.column}>

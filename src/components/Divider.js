@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { useStyles } from '../theme/useStyles';
 
 /** A horizontal hairline. */
-export function Divider({ style }) {
+export function Divider() {
   const styles = useStyles(createStyles);
 
-  return <View style={[styles.divider, style]} />;
+  return <View style={styles.divider} />;
 }
 
 function createStyles({ colors, sizes }) {

@@ -7,7 +7,7 @@ import { ITEM_KINDS } from '../../functions/shared/kinds';
 import { KIND_LABELS } from '../theme/kinds';
 
 /** One chip per kind. The selected chip scrolls into view, since detection can select any of them. */
-export function KindPicker({ value, onChange, kinds = ITEM_KINDS, style }) {
+export function KindPicker({ value, onChange }) {
   const rowRef = useRef(null);
   const { width: windowWidth } = useWindowDimensions();
   const [chipCenters, setChipCenters] = useState({});
@@ -23,8 +23,8 @@ export function KindPicker({ value, onChange, kinds = ITEM_KINDS, style }) {
   }
 
   return (
-    <ChipRow ref={rowRef} role="radiogroup" label="Kind" style={style}>
-      {kinds.map((kind) => (
+    <ChipRow ref={rowRef} role="radiogroup" label="Kind">
+      {ITEM_KINDS.map((kind) => (
         <Chip
           key={kind}
           role="radio"

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../theme/useStyles';
 
 /** The root of a screen. `edges` lists the safe-area insets to apply: 'top', 'bottom' or neither. */
-export function Screen({ edges = ['top'], isPadded = false, style, ...viewProps }) {
+export function Screen({ edges = ['top'], style, ...viewProps }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const insetStyle = {
@@ -12,14 +12,11 @@ export function Screen({ edges = ['top'], isPadded = false, style, ...viewProps 
     paddingTop: edges.includes('top') ? insets.top : 0,
   };
 
-  return (
-    <View style={[styles.screen, insetStyle, isPadded && styles.padded, style]} {...viewProps} />
-  );
+  return <View style={[styles.screen, insetStyle, style]} {...viewProps} />;
 }
 
-function createStyles({ colors, spacing }) {
+function createStyles({ colors }) {
   return {
     screen: { backgroundColor: colors.background, flex: 1 },
-    padded: { paddingHorizontal: spacing.screen },
   };
 }

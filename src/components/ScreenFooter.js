@@ -5,14 +5,14 @@ import { SPACING } from '../theme/metrics';
 import { useStyles } from '../theme/useStyles';
 
 /** The bar at the bottom of a screen. It clears the home indicator and moves up with the keyboard. */
-export function ScreenFooter({ style, ...viewProps }) {
+export function ScreenFooter(viewProps) {
   const styles = useStyles(createStyles);
   const paddingBottom = useBottomPadding();
 
   return (
     <KeyboardStickyView
       offset={{ opened: paddingBottom - SPACING.md }}
-      style={[styles.footer, { paddingBottom }, style]}
+      style={[styles.footer, { paddingBottom }]}
       {...viewProps}
     />
   );

@@ -13,7 +13,7 @@ const PULSE_DURATION_MS = 800;
 const TITLE_WIDTHS = ['68%', '48%', '80%', '56%'];
 
 /** Pulsing placeholders in the shape of MediaRow, for data that is not on the phone yet. */
-export function SkeletonRows({ rowCount = 5, style }) {
+export function SkeletonRows({ rowCount = 5 }) {
   const styles = useStyles(createStyles);
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -23,13 +23,7 @@ export function SkeletonRows({ rowCount = 5, style }) {
   }, [opacity]);
 
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      aria-busy
-      style={[style, pulseStyle]}
-    >
+    <Animated.View accessible role="progressbar" aria-label="Loading" aria-busy style={pulseStyle}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <View style={styles.thumbnail} />

@@ -5,9 +5,9 @@ import { Headline } from './Headline';
 import { SIZES, SPACING } from '../theme/metrics';
 
 /** The top of a tab: `label` above the headline. `trailing` wraps below when it does not fit. */
-export function TabHeader({ label, labelTrailing, title, accent, trailing, style }) {
+export function TabHeader({ label, labelTrailing, title, accent, trailing }) {
   return (
-    <View style={[styles.header, style]}>
+    <View style={styles.header}>
       <View style={styles.labelRow}>
         <AppText variant="label" style={styles.label}>
           {label}

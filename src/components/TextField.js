@@ -15,7 +15,6 @@ const COUNTER_THRESHOLD_RATIO = 0.8;
 export function TextField({
   label,
   labelTone,
-  isLabelHidden = false,
   variant = 'input',
   value,
   error,
@@ -47,11 +46,9 @@ export function TextField({
 
   return (
     <View style={style}>
-      {!isLabelHidden && (
-        <AppText variant="label" tone={labelTone}>
-          {label}
-        </AppText>
-      )}
+      <AppText variant="label" tone={labelTone}>
+        {label}
+      </AppText>
       <View
         style={[styles.inputRow, isFocused && styles.focused, Boolean(error) && styles.invalid]}
       >

@@ -12,7 +12,7 @@ const LOCATION_ERROR_MESSAGES = {
 };
 
 /** `reason` is a key of LOCATION_ERROR_MESSAGES. */
-export class LocationError extends UserFacingError {
+class LocationError extends UserFacingError {
   constructor(reason, options) {
     super(LOCATION_ERROR_MESSAGES[reason], options);
     this.reason = reason;

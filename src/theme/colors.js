@@ -10,7 +10,6 @@ const COMMON_COLORS = {
   backdrop: 'rgba(8, 9, 12, 0.64)',
   shadow: 'rgba(8, 9, 12, 0.28)',
   switchThumb: '#FFFFFF',
-  transparent: 'transparent',
 };
 
 export const DARK_COLORS = {

@@ -31,7 +31,7 @@ export const TYPOGRAPHY = {
   code: { fontFamily: mono, fontSize: 26, lineHeight: 32 },
 };
 
-export const MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALE = 2;
 
 /** Text that is already large scales less, as it does in the system's own text styles. */
 export function getMaxFontScale(variant) {

@@ -14,7 +14,7 @@ function selectTone(status) {
 }
 
 /** "Synced" or "Offline · Pending 1" in a pill that opens the SyncStatus screen. */
-export function SyncStatusPill({ style }) {
+export function SyncStatusPill() {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const status = useSyncStatus();
@@ -23,7 +23,7 @@ export function SyncStatusPill({ style }) {
     <Touchable
       label={`Sync status: ${status.label}`}
       onPress={() => navigation.navigate('SyncStatus')}
-      style={[styles.target, style]}
+      style={styles.target}
     >
       <View style={styles.pill}>
         <View style={[styles.dot, styles[selectTone(status)]]} />

@@ -17,7 +17,7 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 
 /** Where a place is, for Item detail. With `isOwn` it also lets the user set or move the pin. */
-export function PlaceMapCard({ item, isOwn, style }) {
+export function PlaceMapCard({ item, isOwn }) {
   const navigation = useNavigation();
 
   function showOnMap() {
@@ -29,7 +29,7 @@ export function PlaceMapCard({ item, isOwn, style }) {
   }
 
   return (
-    <Card isPadded={false} style={style}>
+    <Card isPadded={false}>
       {hasPin(item) && (
         <View>
           <PlaceMapPreview place={item} onPress={showOnMap} />

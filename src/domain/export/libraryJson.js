@@ -3,7 +3,7 @@ export const LIBRARY_FORMAT = 'findling-library';
 /** Raise it when an older app would misread the file. Adding a field does not need that. */
 export const LIBRARY_VERSION = 1;
 
-export function formatTimestamp(timeMs) {
+function formatTimestamp(timeMs) {
   return timeMs === null ? null : new Date(timeMs).toISOString();
 }
 

@@ -1,5 +1,5 @@
 export const METERS_PER_KILOMETER = 1000;
-export const METERS_PER_FOOT = 0.3048;
+const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_MILE = 1609.344;
 
 const COMPASS_POINTS = [
