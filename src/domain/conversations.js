@@ -2,6 +2,7 @@
 // `readUntil`, and needs no notification for any up to `notifiedUntil`.
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
+import { compareIds } from './compareIds';
 import { joinIds } from '../../functions/shared/documentIds';
 
 const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
@@ -54,7 +55,7 @@ export function compareMessages(first, second) {
     getDeliveryRank(first) - getDeliveryRank(second) ||
     getMessageTime(first) - getMessageTime(second);
   if (difference !== 0 || !first.serverCreatedAt) return difference;
-  return Number(first.id > second.id) - Number(first.id < second.id);
+  return compareIds(first, second);
 }
 
 /** Returns the message that sorts last, or null when `messages` is empty. */

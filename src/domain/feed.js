@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
+import { compareIds } from './compareIds';
 import { CIRCLE_WINDOW_DAYS } from '../../functions/shared/limits';
 
 export function getFeedStartTime(nowMs = Date.now()) {
@@ -8,10 +9,7 @@ export function getFeedStartTime(nowMs = Date.now()) {
 
 /** The server's order: newest first, and by descending id among the saves of one transaction. */
 export function compareFeedRows(first, second) {
-  if (first.serverCreatedAt !== second.serverCreatedAt) {
-    return second.serverCreatedAt - first.serverCreatedAt;
-  }
-  return Number(first.id < second.id) - Number(first.id > second.id);
+  return second.serverCreatedAt - first.serverCreatedAt || compareIds(second, first);
 }
 
 export function isOlderFeedRow(row, otherRow) {

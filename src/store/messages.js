@@ -3,6 +3,7 @@ import { putValue } from './values';
 import { messageBodySchema } from '../../functions/shared/schemas';
 import { compareMessages } from '../domain/conversations';
 import { UserFacingError } from '../domain/errors';
+import { groupByKey } from '../domain/groupByKey';
 import { createRow } from '../domain/rows';
 import { parseInput } from '../domain/validation';
 
@@ -20,15 +21,9 @@ export function getMessageDraftKey(conversationId) {
   return `messageDraft_${conversationId}`;
 }
 
-const groupByConversation = memoizeByIdentity((messageTable) => {
-  const messagesByConversationId = new Map();
-  for (const message of messageTable.values()) {
-    const messages = messagesByConversationId.get(message.conversationId);
-    if (messages) messages.push(message);
-    else messagesByConversationId.set(message.conversationId, [message]);
-  }
-  return messagesByConversationId;
-});
+const groupByConversation = memoizeByIdentity((messageTable) =>
+  groupByKey(messageTable.values(), (message) => message.conversationId),
+);
 
 /** Returns the stored messages of one conversation, unsorted. */
 export function listMessages(messageTable, conversationId) {

@@ -5,6 +5,7 @@ import archiveModule from '../../../assets/tiles/world.zip';
 import { readTileArchive } from '../../domain/map/tileArchive';
 import { SEA_TILE_PATH } from '../../domain/map/tileFormat';
 import { yieldToEventLoop } from '../../domain/steps';
+import { deleteIfExists } from '../fileSystem';
 
 /** File writes are synchronous, so the JavaScript thread is released after this many. */
 const WRITES_PER_TASK = 8;
@@ -35,7 +36,7 @@ async function ensureUnpacked(themeName) {
   const tiles = readTileArchive(await new File(archive.localUri).bytes(), themeName);
 
   // This removes an interrupted attempt, and the tiles of an earlier release.
-  if (themeDirectory.exists) themeDirectory.delete();
+  deleteIfExists(themeDirectory);
   await writeTiles(tiles, tileDirectory);
   completionMarker.create();
   return tileDirectory.uri;

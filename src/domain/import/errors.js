@@ -1,5 +1,6 @@
 import { IMPORT_MAX_ROWS, MEGABYTE } from './limits';
 import { UserFacingError } from '../errors';
+import { formatCount } from '../formatCount';
 
 /**
  * A file that cannot be imported. `code` is 'unknown-format', 'damaged', 'too-large',
@@ -44,7 +45,7 @@ export function assertRowCountWithinLimit(fileName, rowCount) {
   if (rowCount <= IMPORT_MAX_ROWS) return;
   throw new ImportError(
     'too-large',
-    `“${fileName}” has more than ${IMPORT_MAX_ROWS.toLocaleString('en-US')} rows. ` +
+    `“${fileName}” has more than ${formatCount(IMPORT_MAX_ROWS, 'row')}. ` +
       'Import it in smaller parts.',
   );
 }

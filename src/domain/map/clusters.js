@@ -3,6 +3,7 @@ import Supercluster from 'supercluster';
 import { wrapLongitude } from './geodesy';
 import { MARKER_LAYOUT } from './markerLayout';
 import { createViewFilter, getLongitudeSpan, getWorldSizePoints } from './projection';
+import { groupByKey } from '../groupByKey';
 
 /** Markers this far outside the view are drawn too, so a short pan uncovers no empty strip. */
 const VIEW_MARGIN_POINTS = 120;
@@ -41,15 +42,11 @@ function groupByCell(places, zoom) {
   const heightDegrees = widthDegrees / 2;
   const rowCount = Math.ceil(180 / heightDegrees) + 1;
 
-  const cells = new Map();
-  for (const place of places) {
-    const key =
-      Math.floor(place.lng / widthDegrees) * rowCount + Math.floor(place.lat / heightDegrees);
-    const cell = cells.get(key);
-    if (cell) cell.push(place);
-    else cells.set(key, [place]);
+  function getCellKey({ lat, lng }) {
+    return Math.floor(lng / widthDegrees) * rowCount + Math.floor(lat / heightDegrees);
   }
-  return [...cells.values()];
+
+  return [...groupByKey(places, getCellKey).values()];
 }
 
 function clusterCells(cells, camera) {

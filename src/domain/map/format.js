@@ -1,3 +1,5 @@
+import { formatNumber } from '../formatCount';
+
 export const METERS_PER_KILOMETER = 1000;
 const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_MILE = 1609.344;
@@ -23,8 +25,6 @@ const IMPERIAL_UNITS = {
 };
 const SMALL_UNIT_LIMIT = 1000;
 
-const numberFormat = new Intl.NumberFormat('en-US');
-
 export function getDistanceUnits(isMetric) {
   return isMetric ? METRIC_UNITS : IMPERIAL_UNITS;
 }
@@ -37,7 +37,7 @@ export function formatDistance(distanceMeters, isMetric) {
 
   const count = distanceMeters / largeUnit.meters;
   const roundedCount = count < 10 ? Math.round(count * 10) / 10 : Math.round(count);
-  return `${numberFormat.format(roundedCount)} ${largeUnit.symbol}`;
+  return `${formatNumber(roundedCount)} ${largeUnit.symbol}`;
 }
 
 export function formatBearing(bearingDegrees) {

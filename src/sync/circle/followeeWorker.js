@@ -4,6 +4,7 @@ import { pullSharedRows, revalidateLibraryItems } from './sharedRows';
 import { subscribeToNewFollows } from './tableChanges';
 import { joinIds } from '../../../functions/shared/documentIds';
 import { isPlaceKind } from '../../../functions/shared/kinds';
+import { groupByKey } from '../../domain/groupByKey';
 import { getFolloweeCursorId, putFetchResults } from '../../store/circleRows';
 import { selectFolloweeIds } from '../../store/relations';
 import { memoizeByIdentity } from '../../store/selectors';
@@ -11,14 +12,7 @@ import { createSyncTask } from '../syncTask';
 
 const PEOPLE_PER_WRITE = 20;
 
-const groupByOwner = memoizeByIdentity((table) => {
-  const rowsByOwnerId = new Map();
-  for (const row of table.values()) {
-    if (!rowsByOwnerId.has(row.ownerId)) rowsByOwnerId.set(row.ownerId, []);
-    rowsByOwnerId.get(row.ownerId).push(row);
-  }
-  return rowsByOwnerId;
-});
+const groupByOwner = memoizeByIdentity((table) => groupByKey(table.values(), (row) => row.ownerId));
 
 async function fetchChanges(reader, tables, ownerId) {
   const cursorId = getFolloweeCursorId(ownerId);
