@@ -9,10 +9,12 @@ import { parseFields } from './validation';
 import { COLLECTION_MAX_ENTRIES } from '../../functions/shared/limits';
 import { descriptionSchema, titleSchema } from '../../functions/shared/schemas';
 
+export const visibilitySchema = v.picklist(['private', 'followers']);
+
 const COLLECTION_SCHEMAS = {
   title: titleSchema,
   description: v.nullable(descriptionSchema),
-  visibility: v.picklist(['private', 'followers']),
+  visibility: visibilitySchema,
 };
 
 const LIMIT_TEXT = `A collection holds up to ${COLLECTION_MAX_ENTRIES} saves.`;

@@ -12,6 +12,7 @@ import {
 } from '../../../functions/shared/limits';
 import { webUrlSchema } from '../../../functions/shared/schemas';
 import { shortenText } from '../../../functions/shared/text';
+import { visibilitySchema } from '../collections';
 import { LIBRARY_VERSION } from '../export/libraryJson';
 import { forEachInSteps, scaleProgress } from '../steps';
 
@@ -71,7 +72,7 @@ const collectionSchema = v.object({
   id: idSchema,
   title: titleSchema,
   description: allowNull(createTextSchema(DESCRIPTION_MAX_LENGTH)),
-  visibility: v.picklist(['private', 'followers']),
+  visibility: visibilitySchema,
   itemIds: v.array(v.string()),
   createdAt: timestampSchema,
 });
