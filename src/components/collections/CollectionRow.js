@@ -1,12 +1,10 @@
-import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { formatCollectionSummary } from '../../domain/collectionText';
 import { useTables } from '../../hooks/useAccount';
 import { useDevice } from '../../hooks/useRuntime';
 import { listCollectionItems } from '../../store/selectors';
-import { useStyles } from '../../theme/useStyles';
-import { Icon } from '../Icon';
+import { IconThumbnail } from '../IconThumbnail';
 import { getThumbnail } from '../items/useThumbnail';
 import { MediaRow } from '../MediaRow';
 
@@ -35,29 +33,4 @@ export function NewCollectionRow(mediaRowProps) {
       {...mediaRowProps}
     />
   );
-}
-
-export function IconThumbnail(iconProps) {
-  const styles = useStyles(createStyles);
-
-  return (
-    <View style={styles.thumbnail}>
-      <Icon size={24} {...iconProps} />
-    </View>
-  );
-}
-
-function createStyles({ colors, radii, sizes }) {
-  return {
-    thumbnail: {
-      alignItems: 'center',
-      backgroundColor: colors.background,
-      borderColor: colors.borderStrong,
-      borderRadius: radii.thumbnail,
-      borderWidth: sizes.hairline,
-      height: sizes.thumbnail,
-      justifyContent: 'center',
-      width: sizes.thumbnail,
-    },
-  };
 }

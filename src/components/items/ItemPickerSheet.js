@@ -2,11 +2,11 @@ import { memo, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ItemRow } from './ItemRow';
-import { useSelectedIds } from './useSelectedIds';
 import { formatCount } from '../../domain/formatCount';
 import { searchRows } from '../../domain/search';
 import { useTables } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
+import { useIdSet } from '../../hooks/useIdSet';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { listLiveRows } from '../../store/selectors';
 import { KIND_LABELS } from '../../theme/kinds';
@@ -26,7 +26,7 @@ export function ItemPickerSheet({ isOpen, ...pickerProps }) {
 }
 
 function OpenItemPicker({ title = 'Choose a save', isMultiple, excludedIds, onPick, onClose }) {
-  const { selectedIdSet, toggleId } = useSelectedIds();
+  const { idSet: selectedIdSet, toggleId } = useIdSet();
   const [pickItems, isPicking] = useAction(async (itemIds) => {
     if ((await onPick(itemIds)) !== false) onClose();
   });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FeedAttribution } from './FeedAttribution';
 import { NoteRow } from './NoteRow';
-import { IconThumbnail } from '../../components/collections/CollectionRow';
+import { IconThumbnail } from '../../components/IconThumbnail';
 import { MediaRow } from '../../components/MediaRow';
 import { SharedItemRow } from '../../components/people/SharedItemRow';
 import { isLatestChangeAnAddition } from '../../domain/feed';
@@ -24,7 +24,7 @@ function SaveRow({ row, nowMs, item }) {
   );
 }
 
-function CollectionRow({ row, nowMs, source: collection, item }) {
+function CollectionChangeRow({ row, nowMs, source: collection, item }) {
   const navigation = useNavigation();
   const verb = item && isLatestChangeAnAddition(collection) ? 'added to' : 'updated';
 
@@ -56,7 +56,7 @@ function CollectionRow({ row, nowMs, source: collection, item }) {
   );
 }
 
-const ROW_COMPONENTS = { save: SaveRow, collection: CollectionRow, note: NoteRow };
+const ROW_COMPONENTS = { save: SaveRow, collection: CollectionChangeRow, note: NoteRow };
 
 export const FeedRow = memo(function FeedRow({ row, nowMs }) {
   const source = useTables((tables) => selectFeedSource(tables, row));

@@ -29,13 +29,13 @@ export function CollectionList() {
       ref={listRef}
       data={collections}
       keyExtractor={(collection) => collection.id}
-      renderItem={({ item }) => <OwnCollectionCard collection={item} />}
+      renderItem={({ item }) => <LibraryCollectionCard collection={item} />}
       contentContainerStyle={styles.content}
     />
   );
 }
 
-const OwnCollectionCard = memo(function OwnCollectionCard({ collection }) {
+const LibraryCollectionCard = memo(function LibraryCollectionCard({ collection }) {
   const navigation = useNavigation();
   const itemTable = useTablesWhileFocused((tables) => tables.items);
 

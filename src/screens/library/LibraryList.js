@@ -4,11 +4,11 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { LibraryItem } from './LibraryItem';
 import { LibraryNotices } from './LibraryNotices';
-import { SectionHeading } from './SectionHeading';
+import { LibrarySectionHeader } from './LibrarySectionHeader';
 import { AppList } from '../../components/AppList';
 import { CollectionRow } from '../../components/collections/CollectionRow';
-import { useSelectedIds } from '../../components/items/useSelectedIds';
 import { flattenSections, getEntryType, hasSearchQuery } from '../../domain/library';
+import { useIdSet } from '../../hooks/useIdSet';
 import { usePreference } from '../../hooks/usePreference';
 import { SPACING } from '../../theme/metrics';
 
@@ -20,7 +20,7 @@ export function LibraryList({ sections, filter, selection }) {
   const navigation = useNavigation();
   const listRef = useRef(null);
   const [layout] = usePreference('libraryLayout');
-  const { selectedIdSet: expandedNames, toggleId: toggleSection } = useSelectedIds();
+  const { idSet: expandedNames, toggleId: toggleSection } = useIdSet();
   const isGrid = layout === 'grid' && !hasSearchQuery(filter);
   const hasHeadings = hasSearchQuery(filter) || filter.isNotDoneOnly;
   const entries = useMemo(
@@ -42,7 +42,7 @@ export function LibraryList({ sections, filter, selection }) {
     switch (getEntryType(entry)) {
       case 'heading':
         return (
-          <SectionHeading
+          <LibrarySectionHeader
             heading={entry}
             isNotDoneOnly={filter.isNotDoneOnly}
             onToggle={toggleSection}

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useSelectedIds } from '../../components/items/useSelectedIds';
 import { isLiveRow } from '../../domain/rows';
 import { useTables } from '../../hooks/useAccount';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useIdSet } from '../../hooks/useIdSet';
 import { useDevice } from '../../hooks/useRuntime';
 import { useStableCallback } from '../../hooks/useStableCallback';
 
@@ -12,7 +12,7 @@ import { useStableCallback } from '../../hooks/useStableCallback';
 export function useItemSelection() {
   const { haptics } = useDevice();
   const isFocused = useIsFocused();
-  const { selectedIdSet, toggleId, clearSelection } = useSelectedIds();
+  const { idSet: selectedIdSet, toggleId, clearIds: clearSelection } = useIdSet();
   const selectedItems = useTables(
     useShallow((tables) => [...selectedIdSet].map((id) => tables.items.get(id)).filter(isLiveRow)),
   );

@@ -1,4 +1,4 @@
-import { ReportScreen } from './ReportScreen';
+import { ResultLayout } from './ResultLayout';
 import { ResultStamp } from './ResultStamp';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -31,7 +31,7 @@ export function ExportSummary({ archive, actions }) {
   const isOverImportLimit = sizeBytes > IMPORT_MAX_ARCHIVE_BYTES || itemCount > IMPORT_MAX_ROWS;
 
   return (
-    <ReportScreen
+    <ResultLayout
       omissionsTitle="Missing photos"
       omissions={missingPhotos}
       onClose={actions.closeStage}
@@ -67,6 +67,6 @@ export function ExportSummary({ archive, actions }) {
           message="Other apps can open this file, but it’s too large for Findling to import."
         />
       )}
-    </ReportScreen>
+    </ResultLayout>
   );
 }

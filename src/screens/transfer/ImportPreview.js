@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { KindCounts } from './KindCounts';
 import { PlannedCollections } from './PlannedCollections';
-import { ReportScreen } from './ReportScreen';
+import { ResultLayout } from './ResultLayout';
 import { ResultStamp } from './ResultStamp';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -23,7 +23,7 @@ function describeEmptyPlan({ file, alreadySavedCount, skippedRows }) {
 
 function EmptyPreview({ plan, actions }) {
   return (
-    <ReportScreen
+    <ResultLayout
       omissionsTitle="Skipped"
       omissions={plan.skippedRows}
       onClose={actions.closeStage}
@@ -35,7 +35,7 @@ function EmptyPreview({ plan, actions }) {
         accent="here."
         message={describeEmptyPlan(plan)}
       />
-    </ReportScreen>
+    </ResultLayout>
   );
 }
 
@@ -60,7 +60,7 @@ export function ImportPreview({ plan, pickedFile, actions }) {
   }
 
   return (
-    <ReportScreen
+    <ResultLayout
       omissionsTitle="Will be skipped"
       omissions={skippedRows}
       onClose={actions.closeStage}
@@ -118,6 +118,6 @@ export function ImportPreview({ plan, pickedFile, actions }) {
           onIncludedChange={setShouldKeepLists}
         />
       )}
-    </ReportScreen>
+    </ResultLayout>
   );
 }

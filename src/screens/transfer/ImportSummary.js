@@ -1,4 +1,4 @@
-import { ReportScreen } from './ReportScreen';
+import { ResultLayout } from './ResultLayout';
 import { ResultStamp } from './ResultStamp';
 import { isPlaceKind } from '../../../functions/shared/kinds';
 import { Button } from '../../components/Button';
@@ -35,7 +35,7 @@ export function ImportSummary({ plan, importId, actions }) {
   const hasOnlyPlaces = newItems.length > 0 && newItems.every((item) => isPlaceKind(item.kind));
 
   return (
-    <ReportScreen
+    <ResultLayout
       omissionsTitle="Skipped rows"
       omissions={skippedRows}
       onClose={actions.closeStage}
@@ -66,6 +66,6 @@ export function ImportSummary({ plan, importId, actions }) {
           <ListRow key={rowProps.title} value={formatCount(count, noun)} {...rowProps} />
         ))}
       </ListGroup>
-    </ReportScreen>
+    </ResultLayout>
   );
 }

@@ -9,7 +9,7 @@ import { formatCount } from '../../domain/formatCount';
 
 const VISIBLE_COLLECTION_COUNT = 4;
 
-function CollectionRow({ collection: { title, itemIds, isNew } }) {
+function PlannedCollectionRow({ collection: { title, itemIds, isNew } }) {
   const countText = formatCount(itemIds.length, 'save');
   return (
     <ListRow icon="albums-outline" title={title} value={isNew ? countText : `+ ${countText}`} />
@@ -31,7 +31,9 @@ export function PlannedCollections({ collections, isIncluded, onIncludedChange }
         {isIncluded &&
           collections
             .slice(0, VISIBLE_COLLECTION_COUNT)
-            .map((collection) => <CollectionRow key={collection.id} collection={collection} />)}
+            .map((collection) => (
+              <PlannedCollectionRow key={collection.id} collection={collection} />
+            ))}
         {isIncluded && collections.length > VISIBLE_COLLECTION_COUNT && (
           <ListRow title="See all collections" onPress={() => setIsSheetOpen(true)} />
         )}
@@ -46,7 +48,7 @@ export function PlannedCollections({ collections, isIncluded, onIncludedChange }
         <SheetList
           data={collections}
           keyExtractor={(collection) => collection.id}
-          renderItem={({ item }) => <CollectionRow collection={item} />}
+          renderItem={({ item }) => <PlannedCollectionRow collection={item} />}
         />
       </Sheet>
     </>

@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../theme/metrics';
 
-/** The outcome at the top of a report. Screen readers announce it. */
+/** The outcome at the top of a ResultLayout. Screen readers announce it. */
 export function ResultStamp({ title, message, ...emptyStateProps }) {
   useAnnouncement(`${title} ${message}`);
   return <EmptyState title={title} message={message} style={styles.stamp} {...emptyStateProps} />;

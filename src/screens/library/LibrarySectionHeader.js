@@ -8,7 +8,7 @@ import { SIZES, SPACING } from '../../theme/metrics';
 const SECTION_NOUNS = { saves: 'save', places: 'place', collections: 'collection' };
 
 /** The count above a section of results, with the button that expands a shortened section. */
-export function SectionHeading({ heading, isNotDoneOnly, onToggle }) {
+export function LibrarySectionHeader({ heading, isNotDoneOnly, onToggle }) {
   const countText = formatCount(heading.rowCount, SECTION_NOUNS[heading.id]);
 
   return (

@@ -32,7 +32,7 @@ function renderOmission({ item: { title, reason, fileName, rowNumber } }) {
 }
 
 /** `children`, then a list of what was left out and why, which can have thousands of rows. */
-export function ReportScreen({ omissionsTitle, omissions, footer, onClose, children }) {
+export function ResultLayout({ omissionsTitle, omissions, footer, onClose, children }) {
   return (
     <Screen>
       <TopBar leading="close" onLeadingPress={onClose} />
