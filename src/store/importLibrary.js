@@ -47,9 +47,16 @@ export async function previewImport(account, pickedFile, { dateOrder, onProgress
 /** An unfinished import of the same file is continued, so that one undo removes both runs. */
 function startImport({ database, device }, { file: { fileName }, sourceNames }) {
   return database.write((batch) => {
-    const record = [...batch.tables.imports.values()].find(
+    const unfinishedRecord = [...batch.tables.imports.values()].find(
       (row) => !row.isComplete && row.fileName === fileName,
-    ) ?? { id: device.createId(), fileName, sourceNames, createdAt: Date.now(), isComplete: false };
+    );
+    const record = unfinishedRecord ?? {
+      id: device.createId(),
+      fileName,
+      sourceNames,
+      createdAt: Date.now(),
+      isComplete: false,
+    };
     batch.putRow('imports', record);
     pruneUnwrittenChanges(batch, record.id);
     return record;
@@ -134,11 +141,14 @@ function listWrites({ newItems, collections }) {
   const photoEntries = newItems
     .filter((item) => item.photo)
     .map((item) => ({ ...item.photo, item }));
+  const itemChunks = splitIntoChunks(plainItems, ITEMS_PER_WRITE);
+  const photoChunks = groupEntriesBySize(photoEntries, PHOTO_BYTES_PER_WRITE);
+  const collectionChunks = splitIntoChunks(collections, COLLECTIONS_PER_WRITE);
   return [
-    [writeItems, splitIntoChunks(plainItems, ITEMS_PER_WRITE)],
-    [writePhotoItems, groupEntriesBySize(photoEntries, PHOTO_BYTES_PER_WRITE)],
-    [writeCollections, splitIntoChunks(collections, COLLECTIONS_PER_WRITE)],
-  ].flatMap(([writeChunk, chunks]) => chunks.map((chunk) => ({ writeChunk, chunk })));
+    ...itemChunks.map((chunk) => ({ chunk, writeChunk: writeItems })),
+    ...photoChunks.map((chunk) => ({ chunk, writeChunk: writePhotoItems })),
+    ...collectionChunks.map((chunk) => ({ chunk, writeChunk: writeCollections })),
+  ];
 }
 
 /**

@@ -5,6 +5,14 @@ import { findCurrentPosition } from '../../store/location';
 
 const IDLE_STATE = { isLocating: false, error: null };
 
+async function locateDevice(device) {
+  try {
+    return { position: await findCurrentPosition(device), error: null };
+  } catch (error) {
+    return { position: null, error };
+  }
+}
+
 /** Finds the phone's position for the form. `onChange` receives it, or null when it is removed. */
 export function useCurrentLocation(onChange) {
   const device = useDevice();
@@ -12,11 +20,11 @@ export function useCurrentLocation(onChange) {
   const latestRequestRef = useRef(null);
 
   async function addLocation() {
-    const request = findCurrentPosition(device);
+    const request = locateDevice(device);
     latestRequestRef.current = request;
     setState({ isLocating: true, error: null });
 
-    const [{ value: position = null, reason: error = null }] = await Promise.allSettled([request]);
+    const { position, error } = await request;
     if (latestRequestRef.current !== request) return;
     setState({ isLocating: false, error });
     onChange(position);

@@ -18,7 +18,7 @@ function describeFailure({ taskName, error, pickedFile, actions }) {
       })),
     };
   }
-  return {
+  const failuresByTaskName = {
     read: {
       title: 'Can’t read that file',
       outcome: 'Your library hasn’t changed.',
@@ -39,7 +39,8 @@ function describeFailure({ taskName, error, pickedFile, actions }) {
       outcome: 'Your library hasn’t changed.',
       buttons: [{ label: 'Try again', onPress: actions.exportArchive }],
     },
-  }[taskName];
+  };
+  return failuresByTaskName[taskName];
 }
 
 export function TransferFailure(props) {

@@ -21,19 +21,20 @@ export function createFeedWorker(context, { followees, relations }) {
     return database.getTables().cursors.get(FEED_CURSOR_ID);
   }
 
-  /** Returns the stored rows that are not in `rows`: those past `cursor`, and those it withdrew. */
+  /** Splits the stored rows that are not in `rows`: older than `lastRow`, or deleted on the server. */
   function partitionAbsentRows(rows, { hasOlderRows, lastRow }) {
     const rowIds = new Set(rows.map((row) => row.id));
     const olderRows = [];
     const withdrawnRows = [];
     for (const row of database.getTables().feedRows.values()) {
       if (rowIds.has(row.id)) continue;
-      (hasOlderRows && isOlderFeedRow(row, lastRow) ? olderRows : withdrawnRows).push(row);
+      if (hasOlderRows && isOlderFeedRow(row, lastRow)) olderRows.push(row);
+      else withdrawnRows.push(row);
     }
     return { olderRows, withdrawnRows };
   }
 
-  /** What left the feed may also have to leave the map and the collections. */
+  /** A withdrawn row's item may also be stored as a place or a collection entry. */
   function recheckActors(withdrawnRows) {
     followees.requestPeople(withdrawnRows.map((row) => row.actorId));
   }

@@ -1,4 +1,4 @@
-// Which of other people's rows the phone has a use for.
+// Which of other people's rows are referenced on this phone.
 import { isPlaceKind } from '../../../functions/shared/kinds';
 import { selectRepliedNoteIds } from '../../store/circleRows';
 import { selectFolloweeIds } from '../../store/relations';
@@ -20,14 +20,17 @@ export function listPersonIds(tableName, row) {
   return PERSON_FIELDS[tableName].map((field) => row?.[field]).filter(Boolean);
 }
 
-const PERSON_ID_COLLECTORS = Object.entries(PERSON_FIELDS).map(([tableName, fields]) => {
+function createPersonIdCollector(tableName) {
   const collectIds = memoizeByIdentity((table) => {
     const personIds = new Set();
-    for (const field of fields) table.forEach((row) => personIds.add(row[field]));
+    for (const field of PERSON_FIELDS[tableName]) table.forEach((row) => personIds.add(row[field]));
     return [...personIds];
   });
   return (tables) => collectIds(tables[tableName]);
-});
+}
+
+/** Memoized per table, so that a write scans only the table that it changed. */
+const PERSON_ID_COLLECTORS = PERSON_TABLE_NAMES.map(createPersonIdCollector);
 
 export function selectReferencedPersonIds(tables, userId) {
   const personIds = PERSON_ID_COLLECTORS.flatMap((collectIds) => collectIds(tables));

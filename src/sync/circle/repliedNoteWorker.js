@@ -14,7 +14,8 @@ export function createRepliedNoteWorker(context) {
 
     const noteResults = await reader.fetchEach('circleNotes', noteIds);
     const linkedItemIds = noteResults
-      .map(([, note]) => note && selectFolloweeIds(tables).has(note.authorId) && note.itemId)
+      .filter(([, note]) => note && selectFolloweeIds(tables).has(note.authorId))
+      .map(([, note]) => note.itemId)
       .filter((itemId) => itemId && !tables.circleItems.has(itemId));
     const itemResults = await reader.fetchEach('circleItems', linkedItemIds);
     await database.write((batch) => {

@@ -57,14 +57,9 @@ export function createNotificationWorker(context, { threads }) {
   }
 
   function markEventsHandled({ cursor, feedEvents, replyEvents }) {
+    const feedRows = feedEvents.map(({ feedRow }) => feedRow);
     return database.write((batch) => {
-      batch.putRow(
-        'cursors',
-        addHandledRows(
-          cursor,
-          feedEvents.map(({ feedRow }) => feedRow),
-        ),
-      );
+      batch.putRow('cursors', addHandledRows(cursor, feedRows));
       for (const { conversationId, message } of replyEvents) {
         batch.updateRow('conversations', conversationId, (conversation) => ({
           ...conversation,
