@@ -1,6 +1,3 @@
-import pLimit from 'p-limit';
-
-import { createCircleReader } from './circleReader';
 import { createEntryLoader } from './entryLoader';
 import { createEvictionWorker } from './evictionWorker';
 import { createFeedWorker } from './feedWorker';
@@ -8,18 +5,11 @@ import { createFolloweeWorker } from './followeeWorker';
 import { createPeopleWorker } from './peopleWorker';
 import { createRelationWorker } from './relationWorker';
 import { createRepliedNoteWorker } from './repliedNoteWorker';
+import { createGroupContext } from '../workerGroup';
 
-/**
- * The workers that copy other people's rows to the phone. Each step of reading and then writing
- * holds one shared lock, so a slow response cannot bring back a row that another worker evicted.
- * A sync takes the lock in the order below.
- */
+/** The workers that copy other people's rows to the phone. A sync runs them in the order below. */
 export function createCircleWorkers(syncContext) {
-  const context = {
-    ...syncContext,
-    reader: createCircleReader(syncContext),
-    runExclusively: pLimit(1),
-  };
+  const context = createGroupContext(syncContext);
   const relations = createRelationWorker(context);
   const followees = { ...createFolloweeWorker(context), loadEntries: createEntryLoader(context) };
 

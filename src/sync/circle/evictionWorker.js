@@ -1,6 +1,6 @@
 import { listUnreferencedRows, selectReferencedPersonIds } from './references';
-import { subscribeToTables } from './tableChanges';
 import { createSyncTask } from '../syncTask';
+import { subscribeToTables } from '../tableChanges';
 
 const REFERENCING_TABLE_NAMES = [
   'blocks',

@@ -1,12 +1,12 @@
 import isEqual from 'fast-deep-equal';
 
 import { createFeedCursor, fetchFeedPage, storeFeedRows } from './feedPages';
-import { subscribeToNewFollows } from './tableChanges';
 import { CIRCLE_PAGE_SIZE } from '../../../functions/shared/limits';
 import { getFeedStartTime, isOlderFeedRow } from '../../domain/feed';
 import { FEED_CURSOR_ID } from '../../store/feed';
 import { selectFolloweeIds } from '../../store/relations';
 import { createSyncTask, keepListening } from '../syncTask';
+import { subscribeToNewFollows } from '../tableChanges';
 
 /** A refresh that retains the loaded pages gives up after this many new rows. */
 const MAX_NEW_ROW_COUNT = 5 * CIRCLE_PAGE_SIZE;

@@ -1,7 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
 import { pullSharedRows, revalidateLibraryItems } from './sharedRows';
-import { subscribeToNewFollows } from './tableChanges';
 import { joinIds } from '../../../functions/shared/documentIds';
 import { isPlaceKind } from '../../../functions/shared/kinds';
 import { groupByKey } from '../../domain/groupByKey';
@@ -9,6 +8,7 @@ import { getFolloweeCursorId, putFetchResults } from '../../store/circleRows';
 import { selectFolloweeIds } from '../../store/relations';
 import { memoizeByIdentity } from '../../store/selectors';
 import { createSyncTask } from '../syncTask';
+import { subscribeToNewFollows } from '../tableChanges';
 
 const PEOPLE_PER_WRITE = 20;
 

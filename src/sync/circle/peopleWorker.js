@@ -1,9 +1,9 @@
 import { listPersonIds, PERSON_TABLE_NAMES, selectReferencedPersonIds } from './references';
-import { subscribeToTables } from './tableChanges';
 import { USER_QUERY_MAX_RESULTS } from '../../../functions/shared/limits';
 import { splitIntoChunks } from '../../domain/steps';
 import { putFetchResults } from '../../store/circleRows';
 import { createSyncTask } from '../syncTask';
+import { subscribeToTables } from '../tableChanges';
 
 /** Every stored profile has been checked since the server time `until` of this cursor. */
 const PEOPLE_CURSOR_ID = 'people';

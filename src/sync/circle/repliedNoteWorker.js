@@ -1,7 +1,7 @@
-import { subscribeToTables } from './tableChanges';
 import { putFetchResults, selectRepliedNoteIds } from '../../store/circleRows';
 import { selectFolloweeIds } from '../../store/relations';
 import { createSyncTask } from '../syncTask';
+import { subscribeToTables } from '../tableChanges';
 
 /** Keeps the notes that the user replied to, which conversations quote after they leave the feed. */
 export function createRepliedNoteWorker(context) {

@@ -1,8 +1,8 @@
 import { listUnusedConversationIds, listUnverifiedConversationIds } from './removedConversations';
 import { putFetchResults } from '../../store/circleRows';
 import { CONVERSATIONS_CURSOR_ID, deleteConversation } from '../../store/conversations';
-import { subscribeToTables } from '../circle/tableChanges';
 import { createSyncTask, keepListening } from '../syncTask';
+import { subscribeToTables } from '../tableChanges';
 
 export const CONVERSATION_PAGE_SIZE = 30;
 const LIVE_PAGE_SIZE = 10;
@@ -52,8 +52,9 @@ export function createConversationListWorker(context) {
   function putResults(batch, results) {
     for (const [id, row] of results) {
       if (!row) deleteConversation(batch, id);
-      else
+      else {
         putFetchResults(batch, 'conversations', [[id, inferReadState(batch.tables, row, userId)]]);
+      }
     }
   }
 

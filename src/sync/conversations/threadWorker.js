@@ -6,8 +6,8 @@ import {
 } from './threadPages';
 import { selectConversationSummaries } from '../../store/conversations';
 import { getThreadCursorId } from '../../store/messages';
-import { subscribeToTables } from '../circle/tableChanges';
 import { createSyncTask, keepListening } from '../syncTask';
+import { subscribeToTables } from '../tableChanges';
 
 /** The most recent threads are pulled before they are opened, so that they open offline. */
 const PREFETCHED_THREAD_COUNT = 20;

@@ -6,8 +6,8 @@ import {
   buildSaveNotifications,
 } from '../../domain/notifications';
 import { selectPreference } from '../../store/preferences';
-import { subscribeToTables } from '../circle/tableChanges';
 import { createSyncTask } from '../syncTask';
+import { subscribeToTables } from '../tableChanges';
 
 /** What arrives within this time of a first change shares its notification. */
 const GROUPING_DELAY_MS = 2000;

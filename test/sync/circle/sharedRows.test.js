@@ -1,5 +1,5 @@
 import { listUncheckedEntryIds } from '../../../src/store/circleRows';
-import { MAX_PARALLEL_READS } from '../../../src/sync/circle/circleReader';
+import { MAX_PARALLEL_READS } from '../../../src/sync/limitedReader';
 import {
   BOOK_FIELDS,
   createFollowingPhones,

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import { BackendError, isRefusal } from '../../domain/errors';
+import { BackendError, isRefusal } from '../domain/errors';
 
 export const MAX_PARALLEL_READS = 16;
 
@@ -11,8 +11,8 @@ const COLLECTION_PATHS = {
   people: 'users',
 };
 
-/** The backend's reads, with one limit on concurrency for all circle workers. */
-export function createCircleReader({ backend, connection }) {
+/** The backend's reads, with one limit on concurrency for the workers that share the reader. */
+export function createLimitedReader({ backend, connection }) {
   const limitConcurrency = pLimit(MAX_PARALLEL_READS);
 
   function sendRead(methodName, ...args) {
