@@ -5,9 +5,10 @@ import { TransferScreen } from '../../src/screens/transfer/TransferScreen';
 import { selectImports } from '../../src/store/importHistory';
 import { saveItems } from '../../src/store/items';
 import { createPocketFile, createTextFile, readFixture } from '../support/importFiles';
+import { listRows } from '../support/localRows';
 import { openOfflineAccount } from '../support/offlineAccount';
 import { renderComponent } from '../support/renderComponent';
-import { exportFile, importFile, listRows } from '../support/transfer';
+import { exportFile, importFile } from '../support/transfer';
 
 const FILM_FIELDS = { kind: 'film', title: 'The Long Tide' };
 

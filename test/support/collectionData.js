@@ -29,15 +29,3 @@ export function listEntryTitles(account, collectionId) {
   const { items } = account.database.getTables();
   return getCollection(account, collectionId).itemIds.map((itemId) => items.get(itemId)?.title);
 }
-
-export function listPrivateTitles(account) {
-  const items = [...account.database.getTables().items.values()];
-  return items.filter((item) => item.isPrivate).map((item) => item.title);
-}
-
-/** Writes fields that only sync can produce, such as a failed state or excess entries. */
-export function overwriteCollection(account, collectionId, fields) {
-  return account.database.write((batch) =>
-    batch.updateRow('collections', collectionId, (collection) => ({ ...collection, ...fields })),
-  );
-}

@@ -4,7 +4,6 @@ import { waitUntil } from './waitUntil';
 import { openConversation, selectConversationSummaries } from '../../src/store/conversations';
 import { selectThread, sendMessage } from '../../src/store/messages';
 import { publishNote } from '../../src/store/notes';
-import { listUnsyncedRows } from '../../src/store/selectors';
 
 export const NOTE_BODY = 'Go in knowing nothing.';
 export const REPLY_BODY = 'Is it still showing?';
@@ -68,15 +67,6 @@ export function storeMessages({ database }, conversationId, messages) {
   return database.write((batch) => {
     for (const message of messages) {
       batch.putRow('messages', { conversationId, syncState: 'synced', ...message });
-    }
-  });
-}
-
-/** Marks every pending row of the table as the push does after its last attempt. */
-export function failPendingRows({ database }, tableName) {
-  return database.write((batch) => {
-    for (const row of listUnsyncedRows(batch.tables[tableName])) {
-      batch.putRow(tableName, { ...row, syncState: 'failed' });
     }
   });
 }

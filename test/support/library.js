@@ -46,12 +46,6 @@ export async function openItemDetail(fields) {
   return { phone, app, item, getItem: () => phone.getTables().items.get(item.id) };
 }
 
-export function markItemFailed(phone, itemId) {
-  return phone.account.database.write((batch) =>
-    batch.updateRow('items', itemId, (item) => ({ ...item, syncState: 'failed' })),
-  );
-}
-
 /** Returns the URI of each rendered image. Thumbnails are decorative, so no role finds them. */
 export function listImageUris(app) {
   return app.UNSAFE_queryAllByType(Image).map((image) => image.props.source.uri);

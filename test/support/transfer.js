@@ -1,6 +1,7 @@
+import { listRows } from './localRows';
 import { exportLibrary } from '../../src/store/exportLibrary';
 import { previewImport, runImport } from '../../src/store/importLibrary';
-import { listCollectionItems, listLiveRows } from '../../src/store/selectors';
+import { listCollectionItems } from '../../src/store/selectors';
 
 export async function previewFile(account, file, options) {
   account.device.files.pickedFile = file;
@@ -17,10 +18,6 @@ export async function exportFile(account) {
   const archive = await exportLibrary(account);
   await archive.shareArchive();
   return account.device.files.sharedFiles.at(-1);
-}
-
-export function listRows(account, tableName) {
-  return listLiveRows(account.database.getTables()[tableName]);
 }
 
 /** Returns the titles of each collection's items in order, by the collection's title. */

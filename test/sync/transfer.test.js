@@ -8,6 +8,7 @@ import { undoImport } from '../../src/store/importHistory';
 import { saveItems } from '../../src/store/items';
 import { openAdminProject } from '../support/adminProject';
 import { createPocketFile, listTitles, readFixture } from '../support/importFiles';
+import { listRows } from '../support/localRows';
 import {
   createSecondPhone,
   createSignedInPhone,
@@ -15,7 +16,7 @@ import {
   waitUntilPushed,
 } from '../support/phones';
 import { buildFollowDocuments } from '../support/serverDocuments';
-import { exportFile, getCollectionContents, importFile, listRows } from '../support/transfer';
+import { exportFile, getCollectionContents, importFile } from '../support/transfer';
 import { waitUntil } from '../support/waitUntil';
 
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];

@@ -1,4 +1,5 @@
 import { saveItems } from '../../../src/store/items';
+import { failPendingRows } from '../../support/localRows';
 import {
   createSecondPhone,
   createSignedInPhone,
@@ -17,7 +18,7 @@ async function openProfileTab() {
 async function saveFailedItem({ account, device }) {
   device.network.setConnected(false);
   const [item] = await saveItems(account, [{ kind: 'film', title: 'Heat' }]);
-  await account.database.write((batch) => batch.putRow('items', { ...item, syncState: 'failed' }));
+  await failPendingRows(account, 'items');
   device.network.setConnected(true);
   return item;
 }

@@ -3,7 +3,7 @@ import ReorderableList from 'react-native-reorderable-list';
 
 import { addToCollection, deleteCollection } from '../../../src/store/collections';
 import { saveItems } from '../../../src/store/items';
-import { createItemIds, listEntryTitles, overwriteCollection } from '../../support/collectionData';
+import { createItemIds, listEntryTitles } from '../../support/collectionData';
 import {
   expectEntries,
   listRenderedEntries,
@@ -11,6 +11,7 @@ import {
   renderWithCollection,
 } from '../../support/collectionScreens';
 import { RESTAURANT } from '../../support/library';
+import { overwriteRow } from '../../support/localRows';
 import { waitUntil } from '../../support/waitUntil';
 
 const entryTitles = ['Heat', 'Rififi', 'Thief'];
@@ -142,14 +143,14 @@ describe('the entry limit', () => {
   test('a collection merged above the limit says how many saves to remove', async () => {
     const { app, account, collection } = await openCollectionDetail();
 
-    await overwriteCollection(account, collection.id, { itemIds: createItemIds(502) });
+    await overwriteRow(account, 'collections', collection.id, { itemIds: createItemIds(502) });
 
     expect(await app.findByText(/Remove 2 saves and it will sync again/)).toBeOnTheScreen();
   });
 
   test('Sync status says how many saves to remove', async () => {
     const { app, account, collection } = await renderWithCollection();
-    await overwriteCollection(account, collection.id, {
+    await overwriteRow(account, 'collections', collection.id, {
       itemIds: createItemIds(502),
       syncState: 'failed',
     });
@@ -182,7 +183,7 @@ describe('the collection', () => {
 
   test('Retry queues it again after its push has failed', async () => {
     const { app, account, collection } = await openCollectionDetail({ entryTitles });
-    await overwriteCollection(account, collection.id, { syncState: 'failed' });
+    await overwriteRow(account, 'collections', collection.id, { syncState: 'failed' });
 
     await app.pressButton('Retry');
 

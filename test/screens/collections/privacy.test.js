@@ -1,5 +1,6 @@
-import { getCollection, listEntryTitles, listPrivateTitles } from '../../support/collectionData';
+import { getCollection, listEntryTitles } from '../../support/collectionData';
 import { openCollectionDetail } from '../../support/collectionScreens';
+import { listPrivateTitles } from '../../support/localRows';
 import { waitUntil } from '../../support/waitUntil';
 
 const entryTitles = ['Heat', 'Rififi', 'Thief'];

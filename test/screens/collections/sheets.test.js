@@ -1,8 +1,9 @@
 import { fireEvent } from '@testing-library/react-native';
 
 import { saveCollection } from '../../../src/store/collections';
-import { createItemIds, listEntryTitles, listPrivateTitles } from '../../support/collectionData';
+import { createItemIds, listEntryTitles } from '../../support/collectionData';
 import { renderWithCollection } from '../../support/collectionScreens';
+import { listPrivateTitles } from '../../support/localRows';
 
 async function openCollectSheet(title, fields) {
   const context = await renderWithCollection(fields);

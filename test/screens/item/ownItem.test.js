@@ -6,12 +6,12 @@ import {
   BOOK,
   FILM,
   listImageUris,
-  markItemFailed,
   openItemDetail,
   openLibrary,
   RESTAURANT,
   SONG,
 } from '../../support/library';
+import { overwriteRow } from '../../support/localRows';
 
 async function openPhotoViewer() {
   const { app, phone, item } = await openItemDetail({ kind: 'photo', title: 'Tiles' });
@@ -112,7 +112,7 @@ describe('Item detail', () => {
 
   test('queues a failed item again on Retry', async () => {
     const { app, phone, item, getItem } = await openItemDetail(FILM);
-    await markItemFailed(phone, item.id);
+    await overwriteRow(phone.account, 'items', item.id, { syncState: 'failed' });
 
     await app.pressButton('Retry');
 

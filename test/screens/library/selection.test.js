@@ -2,7 +2,6 @@ import { fireEvent, waitFor } from '@testing-library/react-native';
 
 import { saveCollection } from '../../../src/store/collections';
 import { deleteItems } from '../../../src/store/items';
-import { listLiveRows } from '../../../src/store/selectors';
 import {
   BOOK,
   expectTextToDisappear,
@@ -11,6 +10,7 @@ import {
   openLibrary,
   SONG,
 } from '../../support/library';
+import { listPrivateTitles } from '../../support/localRows';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -23,13 +23,6 @@ async function selectFilmAndBook(commonFields = {}) {
   await library.app.pressControl('checkbox', BOOK.title);
   await library.app.findByText('2 selected.');
   return library;
-}
-
-function listPrivateTitles(phone) {
-  return listLiveRows(phone.getTables().items)
-    .filter((item) => item.isPrivate)
-    .map((item) => item.title)
-    .sort();
 }
 
 describe('Library selection', () => {
@@ -57,7 +50,7 @@ describe('Library selection', () => {
     await app.pressButton('Make private');
 
     await app.findByText('Made 2 saves private');
-    expect(listPrivateTitles(phone)).toEqual([FILM.title, BOOK.title]);
+    expect(listPrivateTitles(phone.account)).toEqual([FILM.title, BOOK.title]);
   });
 
   test('makes private items visible after a confirmation', async () => {
@@ -66,7 +59,7 @@ describe('Library selection', () => {
 
     await app.pressButton('Show to followers');
 
-    await waitFor(() => expect(listPrivateTitles(phone)).toEqual([SONG.title]));
+    await waitFor(() => expect(listPrivateTitles(phone.account)).toEqual([SONG.title]));
   });
 
   test('adds the selected items to a collection', async () => {

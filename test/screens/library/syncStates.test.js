@@ -1,5 +1,6 @@
 import { saveItems } from '../../../src/store/items';
-import { BOOK, expectTextToDisappear, markItemFailed, openLibrary } from '../../support/library';
+import { BOOK, expectTextToDisappear, openLibrary } from '../../support/library';
+import { overwriteRow } from '../../support/localRows';
 import { createSignedInPhone, waitUntilPushed } from '../../support/phones';
 import { renderApp } from '../../support/renderApp';
 
@@ -58,7 +59,7 @@ describe('Library sync states', () => {
 
   test('pushes a failed item from its retry icon', async () => {
     const { app, phone, items } = await openLibrary([BOOK]);
-    await markItemFailed(phone, items[0].id);
+    await overwriteRow(phone.account, 'items', items[0].id, { syncState: 'failed' });
     phone.device.network.setConnected(true);
 
     await app.pressButton('Retry syncing The Summer Book');
@@ -68,7 +69,7 @@ describe('Library sync states', () => {
 
   test('leads from the banner for failed rows to their list', async () => {
     const { app, phone, items } = await openLibrary([BOOK]);
-    await markItemFailed(phone, items[0].id);
+    await overwriteRow(phone.account, 'items', items[0].id, { syncState: 'failed' });
     await app.findByText('1 change didn’t sync');
 
     await app.pressButton('Review');

@@ -3,9 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { NOTE_MAX_LENGTH } from '../../../functions/shared/limits';
 import { NOTE_BODY } from '../../support/conversations';
 import { FILM, openItemDetail, openLibrary } from '../../support/library';
+import { listRows } from '../../support/localRows';
 import { openComposer } from '../../support/noteScreens';
 import { renderApp } from '../../support/renderApp';
-import { listRows } from '../../support/transfer';
 
 const QUEUED_MESSAGE = 'Your note goes out when you’re online';
 

@@ -3,12 +3,12 @@ import { fireEvent } from '@testing-library/react-native';
 import { publishNote } from '../../../src/store/notes';
 import {
   createConversationPhones,
-  failPendingRows,
   NOTE_BODY,
   pushNote,
   pushReply,
   REPLY_BODY,
 } from '../../support/conversations';
+import { failPendingRows } from '../../support/localRows';
 import { createSignedInPhone } from '../../support/phones';
 import { renderApp } from '../../support/renderApp';
 

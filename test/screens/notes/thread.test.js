@@ -10,7 +10,6 @@ import { createFollowingPhones, publishDeletion, syncAfterFanOut } from '../../s
 import {
   buildServerMessages,
   createConversationPhones,
-  failPendingRows,
   NOTE_BODY,
   pushMessages,
   pushNote,
@@ -18,6 +17,7 @@ import {
   storeMessages,
 } from '../../support/conversations';
 import { expectTextToDisappear } from '../../support/library';
+import { failPendingRows } from '../../support/localRows';
 import { openThread, submitMessage } from '../../support/noteScreens';
 import { waitForRow } from '../../support/phones';
 import { renderApp } from '../../support/renderApp';

@@ -11,11 +11,10 @@ import {
   createItemIds,
   getCollection,
   listEntryTitles,
-  listPrivateTitles,
-  overwriteCollection,
   saveFilmCollection,
   saveFilms,
 } from '../../support/collectionData';
+import { listPrivateTitles, overwriteRow } from '../../support/localRows';
 import { openOfflineAccount } from '../../support/offlineAccount';
 
 const entryTitles = ['Heat', 'Rififi', 'Thief'];
@@ -95,7 +94,7 @@ describe('removeFromCollection', () => {
   test('also removes the id of a deleted item', async () => {
     const { id, itemIds } = await saveFilmCollection(account, { entryTitles });
     await deleteItems(account, [itemIds[0]]);
-    await overwriteCollection(account, id, { itemIds });
+    await overwriteRow(account, 'collections', id, { itemIds });
 
     await removeFromCollection(account, id, [itemIds[1]]);
 

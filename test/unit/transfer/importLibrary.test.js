@@ -10,8 +10,9 @@ import {
   listTitles,
   readFixture,
 } from '../../support/importFiles';
+import { listRows } from '../../support/localRows';
 import { openOfflineAccount } from '../../support/offlineAccount';
-import { getCollectionContents, importFile, listRows, previewFile } from '../../support/transfer';
+import { getCollectionContents, importFile, previewFile } from '../../support/transfer';
 
 const OWN_TIDES_FIELDS = { kind: 'link', title: 'My tides', url: 'https://www.example.com/tides/' };
 

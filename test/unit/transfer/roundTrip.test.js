@@ -6,14 +6,9 @@ import { createRow } from '../../../src/domain/rows';
 import { saveCollection } from '../../../src/store/collections';
 import { deleteItems, saveItems } from '../../../src/store/items';
 import { listTitles } from '../../support/importFiles';
+import { listRows } from '../../support/localRows';
 import { openOfflineAccount } from '../../support/offlineAccount';
-import {
-  exportFile,
-  getCollectionContents,
-  importFile,
-  listRows,
-  previewFile,
-} from '../../support/transfer';
+import { exportFile, getCollectionContents, importFile, previewFile } from '../../support/transfer';
 
 const PHOTO_BYTES = randomBytes(200_000);
 
