@@ -5,7 +5,7 @@ import {
   publishItem,
 } from '../support/circle';
 import { followAndSync } from '../support/follows';
-import { createSignedInPhone } from '../support/phones';
+import { createSignedInPhone, createSignedInPhones } from '../support/phones';
 import { openProfileLink } from '../support/profileLinks';
 import { renderApp, renderApps } from '../support/renderApp';
 
@@ -22,9 +22,7 @@ async function openOwnCopy(app) {
 
 describe('check 5: a followed person’s save', () => {
   test('appears in Circle with no like control or count', async () => {
-    const phones = await Promise.all(
-      ['Ana', 'Noor'].map((displayName) => createSignedInPhone({ displayName })),
-    );
+    const phones = await createSignedInPhones(['Ana', 'Noor']);
     const [anaApp, noorApp] = renderApps(phones);
     const { device, user } = phones[1];
     await anaApp.pressTab('Circle');

@@ -1,6 +1,6 @@
 import { followAndSync } from '../support/follows';
 import { openComposer, submitMessage } from '../support/noteScreens';
-import { createSignedInPhone } from '../support/phones';
+import { createSignedInPhones } from '../support/phones';
 import { renderApps } from '../support/renderApp';
 
 const REPLY_OF_A = 'Is it still showing?';
@@ -14,9 +14,7 @@ async function replyToNote(app, body) {
 
 /** B posts a note, and B's followers A and C each reply. B then has the list of conversations open. */
 async function postNoteAndReplies() {
-  const phones = await Promise.all(
-    ['Ana', 'Bea', 'Cy'].map((displayName) => createSignedInPhone({ displayName })),
-  );
+  const phones = await createSignedInPhones(['Ana', 'Bea', 'Cy']);
   const [phoneA, phoneB, phoneC] = phones;
   await Promise.all([followAndSync(phoneA, phoneB), followAndSync(phoneC, phoneB)]);
   const [appA, appB, appC] = renderApps(phones);

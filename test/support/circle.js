@@ -1,5 +1,5 @@
 import { followAndSync } from './follows';
-import { createSignedInPhone, waitUntilPushed } from './phones';
+import { createSignedInPhones, waitUntilPushed } from './phones';
 import { waitUntil } from './waitUntil';
 import { markDeleted } from '../../src/domain/rows';
 import { saveCollection } from '../../src/store/collections';
@@ -10,11 +10,12 @@ import { publishNote as queueNote } from '../../src/store/notes';
 export const BOOK_FIELDS = { kind: 'book', title: 'The Summer Book' };
 export const PLACE_FIELDS = { kind: 'restaurant', title: 'Tasca do Largo', lat: 38.71, lng: -9.14 };
 
+/** An imported row adds nothing to the feed, like a row that is older than its 14 days. */
+export const OLD_BOOK_FIELDS = { ...BOOK_FIELDS, isImported: true };
+
 /** Ana follows Noor. Unless `isLive`, Ana's app is in the background, where it has no listeners. */
 export async function createFollowingPhones({ isLive = false } = {}) {
-  const [ana, noor] = await Promise.all(
-    ['Ana', 'Noor'].map((displayName) => createSignedInPhone({ displayName })),
-  );
+  const [ana, noor] = await createSignedInPhones(['Ana', 'Noor']);
   ana.device.appState.setActive(isLive);
   await followAndSync(ana, noor);
   return { ana, noor };
@@ -88,4 +89,15 @@ export function recordDocumentReads(phone) {
     return sendRequest();
   };
   return reads;
+}
+
+/** Returns a list that receives each report that the server accepts. */
+export function recordReports({ link }) {
+  const reports = [];
+  link.interceptRequest = async ({ methodName, args, sendRequest }) => {
+    const result = await sendRequest();
+    if (methodName === 'submitReport') reports.push(args[0]);
+    return result;
+  };
+  return reports;
 }

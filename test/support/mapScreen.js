@@ -2,7 +2,7 @@ import { fireEvent, waitFor, within } from '@testing-library/react-native';
 
 import { PORTO } from './mapData';
 import { createSignedInPhone } from './phones';
-import { renderApp } from './renderApp';
+import { renderTab } from './renderApp';
 import { getFocusPoint, getStreetCamera } from '../../src/domain/map/camera';
 import { getDistanceMeters } from '../../src/domain/map/geodesy';
 import { saveItems } from '../../src/store/items';
@@ -27,8 +27,7 @@ export async function openMapTab({ places = [], permission = 'granted', prepareP
   for (const place of places) items.push(...(await saveItems(phone.account, [place])));
   await preparePhone?.(phone, items);
 
-  const app = renderApp(phone);
-  await app.pressTab('Map');
+  const app = await renderTab(phone, 'Map');
   await findMapView(app);
   return { app, phone, items };
 }

@@ -67,6 +67,10 @@ export async function createSignedInPhone({ displayName = 'Ana', handle } = {}) 
   return phone;
 }
 
+export function createSignedInPhones(displayNames) {
+  return Promise.all(displayNames.map((displayName) => createSignedInPhone({ displayName })));
+}
+
 /** Creates the user through the Auth emulator's admin API, so that a login code leads to it. */
 async function createAuthUser({ userId, email }) {
   const response = await fetch(

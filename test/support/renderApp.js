@@ -38,3 +38,10 @@ export function renderApps(phones) {
 export function renderApp(phone) {
   return renderApps([phone])[0];
 }
+
+/** Renders the app and opens the tab `tabName`. */
+export async function renderTab(phone, tabName) {
+  const app = renderApp(phone);
+  await app.pressTab(tabName);
+  return app;
+}

@@ -6,12 +6,11 @@ import {
   createUniqueName,
   waitForRow,
 } from '../../support/phones';
-import { renderApp } from '../../support/renderApp';
+import { renderTab } from '../../support/renderApp';
 
 async function openProfileTab() {
   const phone = await createSignedInPhone();
-  const app = renderApp(phone);
-  await app.pressTab('Profile');
+  const app = await renderTab(phone, 'Profile');
   return { phone, app };
 }
 

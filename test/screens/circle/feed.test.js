@@ -5,6 +5,7 @@ import { saveItems } from '../../../src/store/items';
 import {
   BOOK_FIELDS,
   createFollowingPhones,
+  OLD_BOOK_FIELDS,
   publishBooks,
   publishCollection,
   publishItem,
@@ -13,15 +14,7 @@ import {
   syncAfterFanOut,
 } from '../../support/circle';
 import { createSignedInPhone } from '../../support/phones';
-import { renderApp } from '../../support/renderApp';
-
-const OLD_BOOK_FIELDS = { ...BOOK_FIELDS, isImported: true };
-
-async function openCircle(phone) {
-  const app = renderApp(phone);
-  await app.pressTab('Circle');
-  return app;
-}
+import { renderTab } from '../../support/renderApp';
 
 function scrollFeed(app, offsetPoints) {
   fireEvent.scroll(app.getByLabelText('Circle activity'), {
@@ -34,7 +27,7 @@ function scrollFeed(app, offsetPoints) {
 }
 
 test('an empty Circle leads to Find people', async () => {
-  const app = await openCircle(await createSignedInPhone());
+  const app = await renderTab(await createSignedInPhone(), 'Circle');
 
   await app.pressButton('Find people to follow');
 
@@ -44,7 +37,7 @@ test('an empty Circle leads to Find people', async () => {
 test('says so when followed people have shared nothing', async () => {
   const { ana } = await createFollowingPhones();
 
-  const app = await openCircle(ana);
+  const app = await renderTab(ana, 'Circle');
 
   expect(await app.findByText('All quiet for now.')).toBeOnTheScreen();
 });
@@ -56,7 +49,7 @@ test('opens with its rows in airplane mode after a restart', async () => {
   await ana.killApp();
   ana.device.network.setConnected(false);
 
-  const app = await openCircle(ana);
+  const app = await renderTab(ana, 'Circle');
 
   expect(await app.findByText(BOOK_FIELDS.title)).toBeOnTheScreen();
 });
@@ -64,7 +57,7 @@ test('opens with its rows in airplane mode after a restart', async () => {
 test('a double tap on Save to my library saves once', async () => {
   const { ana, noor } = await createFollowingPhones({ isLive: true });
   await publishItem(noor);
-  const app = await openCircle(ana);
+  const app = await renderTab(ana, 'Circle');
   const saveButton = await app.findByRole('button', { name: 'Save to my library' });
 
   fireEvent.press(saveButton);
@@ -79,7 +72,7 @@ test('marks a thing that the user saved on their own', async () => {
   await saveItems(ana.account, [BOOK_FIELDS]);
   await publishItem(noor, BOOK_FIELDS);
 
-  const app = await openCircle(ana);
+  const app = await renderTab(ana, 'Circle');
 
   expect(await app.findByText('In your library')).toBeOnTheScreen();
 });
@@ -88,7 +81,7 @@ test('a collection row offers the added item', async () => {
   const { ana, noor } = await createFollowingPhones({ isLive: true });
   await publishCollection(noor, { items: [await publishItem(noor, OLD_BOOK_FIELDS)] });
 
-  const app = await openCircle(ana);
+  const app = await renderTab(ana, 'Circle');
 
   expect(await app.findByText(`@${noor.user.handle} added to Short novels`)).toBeOnTheScreen();
   expect(app.getByRole('button', { name: 'Save to my library' })).toBeOnTheScreen();
@@ -97,7 +90,7 @@ test('a collection row offers the added item', async () => {
 test('the row of an empty collection opens that collection', async () => {
   const { ana, noor } = await createFollowingPhones({ isLive: true });
   const collection = await publishCollection(noor);
-  const app = await openCircle(ana);
+  const app = await renderTab(ana, 'Circle');
 
   await app.pressButton(collection.title);
 
@@ -108,7 +101,7 @@ test('a note offers its linked item', async () => {
   const { ana, noor } = await createFollowingPhones({ isLive: true });
   const note = await publishNote(noor, { itemId: (await publishItem(noor, OLD_BOOK_FIELDS)).id });
 
-  const app = await openCircle(ana);
+  const app = await renderTab(ana, 'Circle');
 
   expect(await app.findByText(note.body)).toBeOnTheScreen();
   expect(app.getByRole('button', { name: 'Save to my library' })).toBeOnTheScreen();
@@ -121,7 +114,7 @@ test('a note appears without its private linked item', async () => {
   await publishItemEdit(noor, item, { isPrivate: true });
   await syncAfterFanOut(ana, 1);
 
-  const app = await openCircle(ana);
+  const app = await renderTab(ana, 'Circle');
 
   expect(await app.findByText(note.body)).toBeOnTheScreen();
   expect(app.queryByText(item.title)).toBeNull();
@@ -130,7 +123,7 @@ test('a note appears without its private linked item', async () => {
 test('a new row waits until the user scrolls back to the top', async () => {
   const { ana, noor } = await createFollowingPhones({ isLive: true });
   await publishItem(noor);
-  const app = await openCircle(ana);
+  const app = await renderTab(ana, 'Circle');
   await app.findByText(BOOK_FIELDS.title);
   scrollFeed(app, 40);
 
@@ -146,7 +139,7 @@ test('scrolling to the end loads the last page and ends the feed', async () => {
   const { ana, noor } = await createFollowingPhones();
   await publishBooks(noor, CIRCLE_PAGE_SIZE + 1);
   await syncAfterFanOut(ana, CIRCLE_PAGE_SIZE + 1);
-  const app = await openCircle(ana);
+  const app = await renderTab(ana, 'Circle');
   await app.findByRole('button', { name: 'Show earlier finds' });
 
   scrollFeed(app, 1600);
@@ -158,7 +151,7 @@ test('pull to refresh shows an edit', async () => {
   const { ana, noor } = await createFollowingPhones();
   const item = await publishItem(noor);
   await syncAfterFanOut(ana, 1);
-  const app = await openCircle(ana);
+  const app = await renderTab(ana, 'Circle');
   await publishItemEdit(noor, item, { title: 'Sommarboken' });
 
   fireEvent(app.getByLabelText('Circle activity').findByProps({ refreshing: false }), 'refresh');

@@ -5,18 +5,13 @@ import {
   publishCollection,
   publishItem,
 } from '../../support/circle';
-import { createSignedInPhone, createUniqueName } from '../../support/phones';
+import { createSignedInPhone, createSignedInPhones, createUniqueName } from '../../support/phones';
 import { openProfileLink } from '../../support/profileLinks';
-import { renderApp } from '../../support/renderApp';
+import { renderTab } from '../../support/renderApp';
 import { waitUntil } from '../../support/waitUntil';
 
-function createStrangers() {
-  return Promise.all(['Ana', 'Noor'].map((displayName) => createSignedInPhone({ displayName })));
-}
-
 async function searchPeople(phone, query) {
-  const app = renderApp(phone);
-  await app.pressTab('Circle');
+  const app = await renderTab(phone, 'Circle');
   await app.pressButton('Find people');
   await app.enterText('Search by handle', query);
   return app;
@@ -24,7 +19,7 @@ async function searchPeople(phone, query) {
 
 describe('Find people', () => {
   test('accepts a prefix with @ and capitals, and opens the profile', async () => {
-    const [ana, noor] = await createStrangers();
+    const [ana, noor] = await createSignedInPhones(['Ana', 'Noor']);
     const app = await searchPeople(ana, `@${noor.user.handle.slice(0, -1).toUpperCase()}`);
 
     await app.pressButton(`Noor, @${noor.user.handle}`);
@@ -39,7 +34,7 @@ describe('Find people', () => {
   });
 
   test('repeats a failed search once the phone is back online', async () => {
-    const [ana, noor] = await createStrangers();
+    const [ana, noor] = await createSignedInPhones(['Ana', 'Noor']);
     ana.device.network.setConnected(false);
     const app = await searchPeople(ana, noor.user.handle);
     await app.findByRole('button', { name: 'Try again' });
@@ -52,7 +47,7 @@ describe('Find people', () => {
 
 describe('a profile', () => {
   test('asks for notification permission at the first follow', async () => {
-    const [ana, noor] = await createStrangers();
+    const [ana, noor] = await createSignedInPhones(['Ana', 'Noor']);
     const { permissionState } = ana.device.notifications;
     const app = await openProfileLink(ana, noor.user.handle);
     expect(permissionState.promptCount).toBe(0);
@@ -137,8 +132,7 @@ describe('a followed person’s collection', () => {
 
 test('the followers list names who follows the user', async () => {
   const { ana, noor } = await createFollowingPhones();
-  const app = renderApp(noor);
-  await app.pressTab('Profile');
+  const app = await renderTab(noor, 'Profile');
   await app.pressButton('Following and followers');
 
   await app.pressTab('Followers');
@@ -149,8 +143,7 @@ test('the followers list names who follows the user', async () => {
 test('Share my profile shares the link in its QR code', async () => {
   const ana = await createSignedInPhone();
   const profileUrl = buildProfileUrl(ana.user.handle);
-  const app = renderApp(ana);
-  await app.pressTab('Profile');
+  const app = await renderTab(ana, 'Profile');
   await app.pressButton('Share my profile');
 
   await app.pressButton('Share');

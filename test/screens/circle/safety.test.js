@@ -1,19 +1,9 @@
 import { blockPerson } from '../../../src/store/relations';
-import { createFollowingPhones, publishNote } from '../../support/circle';
+import { createFollowingPhones, publishNote, recordReports } from '../../support/circle';
 import { fetchPerson } from '../../support/follows';
 import { openProfileLink } from '../../support/profileLinks';
-import { renderApp } from '../../support/renderApp';
+import { renderTab } from '../../support/renderApp';
 import { waitUntil } from '../../support/waitUntil';
-
-function recordReports(phone) {
-  const reports = [];
-  phone.link.interceptRequest = async ({ methodName, args, sendRequest }) => {
-    const result = await sendRequest();
-    if (methodName === 'submitReport') reports.push(args[0]);
-    return result;
-  };
-  return reports;
-}
 
 async function openPersonReport() {
   const { ana, noor } = await createFollowingPhones();
@@ -37,8 +27,7 @@ test('blocks a person from their profile', async () => {
 test('unblocks a person from Blocked people', async () => {
   const { ana, noor } = await createFollowingPhones();
   await blockPerson(noor.account, await fetchPerson(noor, ana));
-  const app = renderApp(noor);
-  await app.pressTab('Profile');
+  const app = await renderTab(noor, 'Profile');
   await app.pressButton('Blocked people');
 
   await app.pressButton(`Unblock @${ana.user.handle}`);
@@ -98,8 +87,7 @@ test('reports a note from Circle', async () => {
   const { ana, noor } = await createFollowingPhones({ isLive: true });
   const note = await publishNote(noor);
   const reports = recordReports(ana);
-  const app = renderApp(ana);
-  await app.pressTab('Circle');
+  const app = await renderTab(ana, 'Circle');
 
   await app.pressButton('Note options');
   await app.pressButton('Report this note');

@@ -4,14 +4,13 @@ import { saveItems, updateItems } from '../../../src/store/items';
 import { listLiveRows } from '../../../src/store/selectors';
 import { createFollowingPhones } from '../../support/circle';
 import { BOOK } from '../../support/library';
-import { renderApp } from '../../support/renderApp';
+import { renderTab } from '../../support/renderApp';
 
 /** Opens, from Ana's Circle, a book that Noor saved. */
 async function openCircleItem() {
   const { ana, noor } = await createFollowingPhones({ isLive: true });
   const [item] = await saveItems(noor.account, [BOOK]);
-  const app = renderApp(ana);
-  await app.pressTab('Circle');
+  const app = await renderTab(ana, 'Circle');
   await app.pressButton(BOOK.title);
   await app.findByRole('heading', { name: BOOK.title });
   return { app, ana, noor, item };

@@ -1,7 +1,7 @@
 import { createFollowingPhones } from '../../support/circle';
 import { createConversationPhones, pushNote } from '../../support/conversations';
 import { openConversationList, openThread } from '../../support/noteScreens';
-import { renderApp } from '../../support/renderApp';
+import { renderApp, renderTab } from '../../support/renderApp';
 
 describe('unread dots', () => {
   test('mark the Circle tab, the header button and the row', async () => {
@@ -36,8 +36,7 @@ describe('unread dots', () => {
 test('a conversation that was opened but left empty is not listed', async () => {
   const { ana, noor } = await createFollowingPhones({ isLive: true });
   await pushNote(noor);
-  const app = renderApp(ana);
-  await app.pressTab('Circle');
+  const app = await renderTab(ana, 'Circle');
   await app.pressButton('Reply');
   await app.pressButton('Back');
 

@@ -10,11 +10,10 @@ import {
 } from '../../support/conversations';
 import { failPendingRows } from '../../support/localRows';
 import { createSignedInPhone } from '../../support/phones';
-import { renderApp } from '../../support/renderApp';
+import { renderTab } from '../../support/renderApp';
 
 async function openMyNotes(phone) {
-  const app = renderApp(phone);
-  await app.pressTab('Profile');
+  const app = await renderTab(phone, 'Profile');
   await app.pressButton('My notes');
   return app;
 }

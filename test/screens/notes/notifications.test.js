@@ -11,13 +11,12 @@ import { createConversationPhones, pushMessages } from '../../support/conversati
 import { expectTextToDisappear } from '../../support/library';
 import { openThread } from '../../support/noteScreens';
 import { createSignedInPhone } from '../../support/phones';
-import { renderApp } from '../../support/renderApp';
+import { renderApp, renderTab } from '../../support/renderApp';
 
 async function openProfile({ permission }) {
   const phone = await createSignedInPhone();
   phone.device.notifications.permissionState.status = permission;
-  const app = renderApp(phone);
-  await app.pressTab('Profile');
+  const app = await renderTab(phone, 'Profile');
   return { app, phone };
 }
 

@@ -6,7 +6,12 @@ import {
   LIVE_THREAD_PAGE_SIZE,
   THREAD_PAGE_SIZE,
 } from '../../../src/sync/conversations/threadPages';
-import { createFollowingPhones, publishDeletion, syncAfterFanOut } from '../../support/circle';
+import {
+  createFollowingPhones,
+  publishDeletion,
+  recordReports,
+  syncAfterFanOut,
+} from '../../support/circle';
 import {
   buildServerMessages,
   createConversationPhones,
@@ -20,7 +25,7 @@ import { expectTextToDisappear } from '../../support/library';
 import { failPendingRows } from '../../support/localRows';
 import { openThread, submitMessage } from '../../support/noteScreens';
 import { waitForRow } from '../../support/phones';
-import { renderApp } from '../../support/renderApp';
+import { renderApp, renderTab } from '../../support/renderApp';
 
 /** Renders Ana's side of her conversation with Noor. */
 async function renderThread(ana) {
@@ -58,17 +63,6 @@ function scrollToStart(app) {
       layoutMeasurement: { width: 390, height: 844 },
     },
   });
-}
-
-/** Returns a list that receives each report that the server accepts. */
-function recordReports({ link }) {
-  const reports = [];
-  link.interceptRequest = async ({ methodName, args, sendRequest }) => {
-    const result = await sendRequest();
-    if (methodName === 'submitReport') reports.push(args[0]);
-    return result;
-  };
-  return reports;
 }
 
 async function submitReport(app) {
@@ -151,8 +145,7 @@ describe('writing a message', () => {
     await pushNote(noor);
     await syncAfterFanOut(ana, 1);
     ana.device.network.setConnected(false);
-    const app = renderApp(ana);
-    await app.pressTab('Circle');
+    const app = await renderTab(ana, 'Circle');
     await app.pressButton('Reply');
 
     await submitMessage(app, REPLY_BODY);

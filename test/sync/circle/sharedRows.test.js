@@ -3,6 +3,7 @@ import { MAX_PARALLEL_READS } from '../../../src/sync/limitedReader';
 import {
   BOOK_FIELDS,
   createFollowingPhones,
+  OLD_BOOK_FIELDS,
   PLACE_FIELDS,
   publishCollection,
   publishItem,
@@ -10,9 +11,6 @@ import {
   recordDocumentReads,
   syncAfterFanOut,
 } from '../../support/circle';
-
-// Imported rows add nothing to the feed, like rows that are older than its 14 days.
-const OLD_BOOK_FIELDS = { ...BOOK_FIELDS, isImported: true };
 
 async function shareOldCollection(fieldsList) {
   const { ana, noor } = await createFollowingPhones();
