@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
@@ -16,7 +16,7 @@ import { Button } from '../Button';
 import { FormField } from '../FormField';
 import { FormScreen } from '../FormScreen';
 
-const resolver = valibotResolver(
+const resolver = standardSchemaResolver(
   v.object({
     handle: handleSchema,
     displayName: displayNameSchema,

@@ -1,9 +1,9 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 
 import { collectionFormSchema } from '../../domain/collections';
 
-const resolver = valibotResolver(collectionFormSchema);
+const resolver = standardSchemaResolver(collectionFormSchema);
 
 /** Returns the react-hook-form of `collection`, or of a new collection when it is undefined. */
 export function useCollectionForm(collection) {

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
@@ -55,7 +55,7 @@ function OpenReportSheet({ target, onClose }) {
   const showToast = useToast();
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { reason: null, details: '' },
-    resolver: valibotResolver(reportFormSchema),
+    resolver: standardSchemaResolver(reportFormSchema),
   });
 
   async function sendReport(fields) {

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
@@ -17,7 +17,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { sendLoginCode } from '../../store/loginCodes';
 import { SPACING } from '../../theme/metrics';
 
-const resolver = valibotResolver(v.object({ email: emailSchema }));
+const resolver = standardSchemaResolver(v.object({ email: emailSchema }));
 
 /** Room below the field for its error and the button, so that the keyboard covers neither. */
 const KEYBOARD_CLEARANCE = 150;

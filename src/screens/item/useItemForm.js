@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
@@ -16,7 +16,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useGoBack } from '../../hooks/useGoBack';
 import { updateItemWithPhoto } from '../../store/items';
 
-const resolver = valibotResolver(
+const resolver = standardSchemaResolver(
   v.looseObject({
     title: titleSchema,
     url: optionalWebUrlSchema,

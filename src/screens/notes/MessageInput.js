@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
@@ -22,7 +22,7 @@ export function MessageInput({ conversationId, autoFocus, onSent }) {
   const { control, handleSubmit, reset } = useForm({
     defaultValues: { body: draft ?? '' },
     mode: 'onChange',
-    resolver: valibotResolver(messageFormSchema),
+    resolver: standardSchemaResolver(messageFormSchema),
   });
   const { field, fieldState } = useController({ control, name: 'body' });
   const { value: body, onChange: setBody } = field;

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useController, useForm } from 'react-hook-form';
 import * as v from 'valibot';
 
@@ -21,7 +21,7 @@ export function useNoteForm({ initialItemId, onPublished }) {
   const { control, getValues, handleSubmit, reset } = useForm({
     defaultValues: { body: draft?.body ?? '', itemId: initialItemId ?? draft?.itemId ?? null },
     mode: 'onChange',
-    resolver: valibotResolver(noteFormSchema),
+    resolver: standardSchemaResolver(noteFormSchema),
   });
   const { field: bodyField, fieldState } = useController({ control, name: 'body' });
   const { field: itemField } = useController({ control, name: 'itemId' });
