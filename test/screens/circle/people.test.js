@@ -18,9 +18,19 @@ async function searchPeople(phone, query) {
 }
 
 describe('Find people', () => {
-  test('accepts a prefix with @ and capitals, and opens the profile', async () => {
+  test('accepts a prefix with @ and capitals', async () => {
     const [ana, noor] = await createSignedInPhones(['Ana', 'Noor']);
+
     const app = await searchPeople(ana, `@${noor.user.handle.slice(0, -1).toUpperCase()}`);
+
+    expect(
+      await app.findByRole('button', { name: `Noor, @${noor.user.handle}` }),
+    ).toBeOnTheScreen();
+  });
+
+  test('opens the profile of a result', async () => {
+    const [ana, noor] = await createSignedInPhones(['Ana', 'Noor']);
+    const app = await searchPeople(ana, noor.user.handle);
 
     await app.pressButton(`Noor, @${noor.user.handle}`);
 

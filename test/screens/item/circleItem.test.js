@@ -17,10 +17,15 @@ async function openCircleItem() {
 }
 
 describe('Item detail of a followed person', () => {
-  test('says who saved the item and who found it first', async () => {
+  test('says who saved the item', async () => {
     const { app, noor } = await openCircleItem();
 
     expect(app.getByText(`Saved by @${noor.user.handle}`)).toBeOnTheScreen();
+  });
+
+  test('says who found the item first', async () => {
+    const { app, noor } = await openCircleItem();
+
     expect(app.getByText(`First found by @${noor.user.handle}`)).toBeOnTheScreen();
   });
 

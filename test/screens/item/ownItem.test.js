@@ -21,10 +21,15 @@ async function openPhotoViewer() {
 }
 
 describe('Item detail', () => {
-  test('shows the comment and the source link', async () => {
+  test('shows the comment', async () => {
     const { app } = await openItemDetail(FILM);
 
     expect(app.getByText('For a slow Sunday')).toBeOnTheScreen();
+  });
+
+  test('shows the source link', async () => {
+    const { app } = await openItemDetail(FILM);
+
     expect(app.getByRole('link', { name: 'letterboxd.com' })).toBeOnTheScreen();
   });
 

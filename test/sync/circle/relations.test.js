@@ -23,13 +23,21 @@ async function pullFollowsDuring(phone, action) {
   await phone.account.sync.workers.relations.requestRun();
 }
 
-test('a new phone restores follows and the followed profiles', async () => {
+test('a new phone restores follows', async () => {
   const { ana, noor } = await createFollowingPhones();
   const newPhone = await createSecondPhone(ana.user);
 
   await newPhone.runtime.syncInBackground();
 
   expect(selectFolloweeIds(newPhone.getTables())).toEqual(new Set([noor.user.userId]));
+});
+
+test('a new phone restores the followed profiles', async () => {
+  const { ana, noor } = await createFollowingPhones();
+  const newPhone = await createSecondPhone(ana.user);
+
+  await newPhone.runtime.syncInBackground();
+
   expect(newPhone.getTables().people.get(noor.user.userId).displayName).toBe('Noor');
 });
 
