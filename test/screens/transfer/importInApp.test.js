@@ -1,8 +1,8 @@
-import { createPocketFile, readFixture } from '../support/importFiles';
-import { listRows } from '../support/localRows';
-import { createSignedInPhone, waitForRow } from '../support/phones';
-import { renderApp } from '../support/renderApp';
-import { importFile } from '../support/transfer';
+import { createPocketFile, readFixture } from '../../support/importFiles';
+import { listRows } from '../../support/localRows';
+import { createSignedInPhone, waitForRow } from '../../support/phones';
+import { renderApp } from '../../support/renderApp';
+import { importFile } from '../../support/transfer';
 
 test('a file imported from the empty Library fills it', async () => {
   const phone = await createSignedInPhone();

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { AccountContext } from '../../src/hooks/useAccount';
-import { TransferScreen } from '../../src/screens/transfer/TransferScreen';
-import { selectImports } from '../../src/store/importHistory';
-import { saveItems } from '../../src/store/items';
-import { createPocketFile, createTextFile, readFixture } from '../support/importFiles';
-import { listRows } from '../support/localRows';
-import { openOfflineAccount } from '../support/offlineAccount';
-import { renderComponent } from '../support/renderComponent';
-import { exportFile, importFile } from '../support/transfer';
+import { AccountContext } from '../../../src/hooks/useAccount';
+import { TransferScreen } from '../../../src/screens/transfer/TransferScreen';
+import { selectImports } from '../../../src/store/importHistory';
+import { saveItems } from '../../../src/store/items';
+import { createPocketFile, createTextFile, readFixture } from '../../support/importFiles';
+import { listRows } from '../../support/localRows';
+import { openOfflineAccount } from '../../support/offlineAccount';
+import { renderComponent } from '../../support/renderComponent';
+import { exportFile, importFile } from '../../support/transfer';
 
 const FILM_FIELDS = { kind: 'film', title: 'The Long Tide' };
 
