@@ -4,6 +4,7 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { useBackHandler } from '../hooks/useBackHandler';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { DURATIONS_MS } from '../theme/metrics';
 import { useStyles } from '../theme/useStyles';
 
@@ -11,13 +12,19 @@ const FADE_IN = FadeIn.duration(DURATIONS_MS.fast);
 const FADE_OUT = FadeOut.duration(DURATIONS_MS.fast);
 
 const SetLayersContext = createContext(null);
+const DismissOverlaysContext = createContext(null);
+
+/** Returns a function that dismisses every open overlay, except those with `hasChanges`. */
+export function useDismissOverlays() {
+  return useContext(DismissOverlaysContext);
+}
 
 /**
  * Renders `children` above the app and above earlier overlays, on a backdrop. A backdrop press,
  * Android back and the VoiceOver escape gesture call `onDismiss`. React Native's Modal is not used,
  * because iOS cannot present two sibling modals or draw a toast above one.
  */
-export function Overlay({ onDismiss, exiting = FADE_OUT, children }) {
+export function Overlay({ onDismiss, hasChanges = false, exiting = FADE_OUT, children }) {
   const id = useId();
   const setLayers = useContext(SetLayersContext);
   const navigation = useContext(NavigationContext);
@@ -25,9 +32,9 @@ export function Overlay({ onDismiss, exiting = FADE_OUT, children }) {
   useBackHandler(onDismiss);
 
   useLayoutEffect(() => {
-    const layer = { onDismiss, exiting, navigation, route, children };
+    const layer = { onDismiss, hasChanges, exiting, navigation, route, children };
     setLayers((layers) => new Map(layers).set(id, layer));
-  }, [setLayers, id, onDismiss, exiting, navigation, route, children]);
+  }, [setLayers, id, onDismiss, hasChanges, exiting, navigation, route, children]);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
@@ -42,11 +49,17 @@ export function OverlayHost({ children }) {
   const styles = useStyles(createStyles);
   const [layers, setLayers] = useState(() => new Map());
 
+  const dismissOverlays = useStableCallback(() => {
+    for (const { hasChanges, onDismiss } of layers.values()) {
+      if (!hasChanges) onDismiss();
+    }
+  });
+
   return (
     <SetLayersContext value={setLayers}>
       <View collapsable={false} style={styles.host}>
         <View collapsable={false} aria-hidden={layers.size > 0} style={styles.host}>
-          {children}
+          <DismissOverlaysContext value={dismissOverlays}>{children}</DismissOverlaysContext>
         </View>
         {[...layers].map(([id, layer], index) => (
           <OverlayLayer key={id} isTopLayer={index === layers.size - 1} {...layer} />

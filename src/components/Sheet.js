@@ -21,7 +21,7 @@ export function Sheet({ isOpen, onClose, hasChanges = false, ...panelProps }) {
 
   if (!isOpen) return null;
   return (
-    <Overlay onDismiss={requestClose} exiting={EXITING}>
+    <Overlay onDismiss={requestClose} hasChanges={hasChanges} exiting={EXITING}>
       <SheetPanel onRequestClose={requestClose} {...panelProps} />
     </Overlay>
   );

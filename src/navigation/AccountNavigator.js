@@ -9,6 +9,7 @@ import {
   SIGNED_OUT_ROUTES,
 } from './routes';
 import { Stack } from './Stack';
+import { useDismissOverlays } from '../components/Overlay';
 import { useAccount, useTables } from '../hooks/useAccount';
 
 function useAccountRoutes() {
@@ -27,12 +28,14 @@ function useAccountRoutes() {
 export function AccountNavigator({ linkedRoute, onLinkOpened }) {
   const navigation = useNavigation();
   const routes = useAccountRoutes();
+  const dismissOverlays = useDismissOverlays();
 
   useEffect(() => {
     if (!linkedRoute || routes !== SIGNED_IN_ROUTES) return;
+    dismissOverlays();
     navigation.navigate(linkedRoute.name, linkedRoute.params, { pop: linkedRoute.name === 'Tabs' });
     onLinkOpened();
-  }, [linkedRoute, navigation, onLinkOpened, routes]);
+  }, [dismissOverlays, linkedRoute, navigation, onLinkOpened, routes]);
 
   return <Stack routes={routes} />;
 }
