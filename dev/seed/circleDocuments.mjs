@@ -1,7 +1,7 @@
 import { NOTES } from './data/notes.mjs';
 import {
-  buildCreationStamps,
-  buildEditableStamps,
+  buildCreationTimestamps,
+  buildEditableTimestamps,
   createSeedId,
   getItemId,
 } from './documentFields.mjs';
@@ -13,7 +13,7 @@ const FOLLOW_AGE = { days: 180 };
 function buildFollowDocument(now, followerId, followeeId) {
   return {
     path: `follows/${joinIds(followerId, followeeId)}`,
-    data: { followerId, followeeId, ...buildCreationStamps(now, FOLLOW_AGE) },
+    data: { followerId, followeeId, ...buildCreationTimestamps(now, FOLLOW_AGE) },
   };
 }
 
@@ -22,7 +22,7 @@ function buildPersonDocuments({ people, now }, person) {
   return [
     {
       path: `users/${userId}`,
-      data: { handle, displayName, avatarUrl: null, ...buildEditableStamps(now, ACCOUNT_AGE) },
+      data: { handle, displayName, avatarUrl: null, ...buildEditableTimestamps(now, ACCOUNT_AGE) },
       image: { fieldName: 'avatarUrl', ownerId: userId, artwork: avatarArtwork },
     },
     { path: `handles/${handle}`, data: { userId } },
@@ -34,7 +34,7 @@ function buildConversationDocuments({ people, now }, { noteId, noteAuthorId, rep
   const path = `conversations/${joinIds(noteId, replierId)}`;
   const messages = replies.map(([sender, age, body], index) => ({
     id: createSeedId(path, index),
-    data: { senderId: people[sender].userId, body, ...buildCreationStamps(now, age) },
+    data: { senderId: people[sender].userId, body, ...buildCreationTimestamps(now, age) },
   }));
   const { senderId, body, serverCreatedAt } = messages.at(-1).data;
   const conversation = {
@@ -57,9 +57,9 @@ function buildNoteDocuments(context, { author, age, itemTitle, body, replies }) 
   const authorId = context.people[author].userId;
   const noteId = createSeedId(authorId, 'note', body);
   const itemId = itemTitle ? getItemId(authorId, itemTitle) : null;
-  const stamps = buildEditableStamps(context.now, age);
+  const timestamps = buildEditableTimestamps(context.now, age);
   return [
-    { path: `notes/${noteId}`, data: { authorId, body, itemId, ...stamps, deletedAt: null } },
+    { path: `notes/${noteId}`, data: { authorId, body, itemId, ...timestamps, deletedAt: null } },
     ...Object.entries(replies).flatMap(([replier, messages]) => {
       const members = { noteId, noteAuthorId: authorId, replierId: context.people[replier].userId };
       return buildConversationDocuments(context, members, messages);

@@ -11,15 +11,15 @@ export function getItemId(userId, title) {
 }
 
 /** Returns the timestamps of a create-only document. The Admin SDK stores a Date as a Timestamp. */
-export function buildCreationStamps(now, age) {
+export function buildCreationTimestamps(now, age) {
   const createdDate = sub(now, age);
   return { createdAt: createdDate.getTime(), serverCreatedAt: createdDate };
 }
 
-export function buildEditableStamps(now, age, ageOfUpdate = age) {
+export function buildEditableTimestamps(now, age, ageOfUpdate = age) {
   const updatedDate = sub(now, ageOfUpdate);
   return {
-    ...buildCreationStamps(now, age),
+    ...buildCreationTimestamps(now, age),
     updatedAt: updatedDate.getTime(),
     editedAt: {},
     serverUpdatedAt: updatedDate,

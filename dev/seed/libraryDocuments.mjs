@@ -4,7 +4,7 @@ import { sub } from 'date-fns/sub';
 import { CATALOG } from './data/catalog.mjs';
 import { COLLECTIONS } from './data/collections.mjs';
 import { FORMER_MEMBER, SAVES } from './data/saves.mjs';
-import { buildEditableStamps, createSeedId, getItemId } from './documentFields.mjs';
+import { buildEditableTimestamps, createSeedId, getItemId } from './documentFields.mjs';
 
 const COLLECTION_AGE = { days: 150 };
 const FORMER_MEMBER_SAVE_AGE = { days: 160 };
@@ -30,7 +30,7 @@ function buildItemDocument(context, owner, save) {
   const { title, age, comment = null, isPrivate = false, isDone = false } = save;
   const { kind, url = null, lat = null, lng = null, address = null } = CATALOG[title];
   const ownerId = context.people[owner].userId;
-  const stamps = buildEditableStamps(context.now, age);
+  const timestamps = buildEditableTimestamps(context.now, age);
   return {
     path: `items/${getItemId(ownerId, title)}`,
     data: {
@@ -46,12 +46,12 @@ function buildItemDocument(context, owner, save) {
       placeProviderId: null,
       isPrivate,
       isImported: false,
-      doneAt: isDone ? addDays(stamps.createdAt, 2).getTime() : null,
+      doneAt: isDone ? addDays(timestamps.createdAt, 2).getTime() : null,
       isTitleCustom: false,
       isKindCustom: false,
       isInspected: true,
       ...buildCreditFields(context, owner, save),
-      ...stamps,
+      ...timestamps,
       deletedAt: null,
     },
     image: { fieldName: 'imageUrl', ownerId, title, ...CATALOG[title] },
@@ -72,7 +72,7 @@ function buildCollectionDocument({ people, now }, collection) {
       itemIds,
       lastAddedItemId: itemIds[0],
       isImported: false,
-      ...buildEditableStamps(now, COLLECTION_AGE, age),
+      ...buildEditableTimestamps(now, COLLECTION_AGE, age),
       deletedAt: null,
     },
   };

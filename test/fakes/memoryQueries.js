@@ -28,15 +28,15 @@ export function createMemoryQueries(listRows) {
   /** The feed that the triggers would have written. */
   function listFeedRows(userId) {
     return listFollows('followerId', userId).flatMap(({ followeeId: actorId }) => {
-      function toFeedRow(type, refId, serverCreatedAt) {
+      function buildFeedRow(type, refId, serverCreatedAt) {
         return { id: `${type}_${refId}`, actorId, type, refId, serverCreatedAt };
       }
       return [
         ...listSharedRows('items', actorId).map((row) =>
-          toFeedRow('save', row.id, row.serverCreatedAt),
+          buildFeedRow('save', row.id, row.serverCreatedAt),
         ),
         ...listSharedRows('collections', actorId).map((row) =>
-          toFeedRow('collection', row.id, row.serverUpdatedAt),
+          buildFeedRow('collection', row.id, row.serverUpdatedAt),
         ),
       ];
     });

@@ -58,7 +58,7 @@ export async function getOutcome(request) {
 
 /** The app's own reader and writer, and plain writes for documents that the app would not send. */
 function createClient(firestore) {
-  function stampFields(path, fields) {
+  function addTimestamps(path, fields) {
     return addServerTimestamps(path, fields, serverTimestamp());
   }
 
@@ -66,14 +66,14 @@ function createClient(firestore) {
     firestore,
     ...createRowReader(firestore),
     ...createRowWriter(firestore),
-    setDocument: (path, fields) => setDoc(doc(firestore, path), stampFields(path, fields)),
+    setDocument: (path, fields) => setDoc(doc(firestore, path), addTimestamps(path, fields)),
     updateDocument: (path, fields) =>
       updateDoc(doc(firestore, path), { serverUpdatedAt: serverTimestamp(), ...fields }),
     deleteDocument: (path) => deleteDoc(doc(firestore, path)),
     setDocuments(fieldsByPath) {
       const batch = writeBatch(firestore);
       for (const [path, fields] of Object.entries(fieldsByPath)) {
-        batch.set(doc(firestore, path), stampFields(path, fields));
+        batch.set(doc(firestore, path), addTimestamps(path, fields));
       }
       return batch.commit();
     },
