@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -6,6 +6,9 @@ import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 import { UnreadDot } from './UnreadDot';
 import { useStyles } from '../theme/useStyles';
+
+// The tabs may reach into the margin above the iOS home indicator, but not under Android's buttons.
+const INSET_OVERLAP_POINTS = Platform.OS === 'android' ? 0 : 8;
 
 const TAB_ICONS = {
   Library: 'bookmark-outline',
@@ -35,7 +38,10 @@ export function TabBar({ state, descriptors, navigation, insets, onAddPress }) {
   const middleIndex = Math.ceil(tabs.length / 2);
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom - 8, 0) }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP_POINTS, 0) }]}
+    >
       {tabs.slice(0, middleIndex)}
       <View style={styles.addSlot}>
         <IconButton

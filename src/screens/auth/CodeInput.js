@@ -41,7 +41,6 @@ export function CodeInput({ value, onChange, isInvalid }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
         style={styles.input}
       />
     </View>
@@ -63,7 +62,8 @@ function createStyles({ colors, sizes, spacing }) {
     },
     activeBox: { borderColor: colors.accent },
     invalidBox: { borderColor: colors.danger },
-    // iOS sends no touches to a view whose opacity is 0.01 or less.
+    // iOS sends no touches to a view whose opacity is 0.01 or less. The opacity also hides the
+    // caret, because `caretHidden` disables the Paste menu on Android.
     input: {
       height: '100%',
       color: 'transparent',

@@ -13,6 +13,7 @@ import { TopBar } from '../../components/TopBar';
 import { isRefusal } from '../../domain/errors';
 import { describeLoginError } from '../../domain/loginErrors';
 import { useAction } from '../../hooks/useAction';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useRuntime } from '../../hooks/useRuntime';
 import { sendLoginCode } from '../../store/loginCodes';
 import { SPACING } from '../../theme/metrics';
@@ -21,6 +22,7 @@ import { SPACING } from '../../theme/metrics';
 export function LoginCodeScreen({ navigation, route }) {
   const { email, resendAt, isRenewal } = route.params;
   const { backend, session } = useRuntime();
+  const goBack = useGoBack();
   const [code, setCode] = useState('');
   const [loginError, setLoginError] = useState(null);
 
@@ -28,7 +30,7 @@ export function LoginCodeScreen({ navigation, route }) {
     setLoginError(null);
     try {
       await session.signIn({ email, code: enteredCode });
-      if (isRenewal) navigation.goBack();
+      if (isRenewal) goBack();
     } catch (error) {
       setLoginError(error);
     }

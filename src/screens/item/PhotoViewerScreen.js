@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
@@ -21,13 +22,14 @@ const MAX_ZOOM_SCALE = 4;
 /** The item's image on the whole screen, which is dark in both themes. */
 export function PhotoViewerScreen({ route }) {
   const device = useDevice();
+  const isFocused = useIsFocused();
   const item = useItem(route.params.itemId);
   const imageUri = item && getImageUri(device, item);
 
   if (!imageUri) return <ItemGoneScreen />;
   return (
     <ThemeProvider appearance="dark">
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <Screen edges={[]} style={styles.screen}>
         <TopBar leading="close" isOverImage />
         <ZoomableImage key={imageUri} uri={imageUri} label={`Photo of ${item.title}`} />

@@ -9,7 +9,7 @@ export function useOpenLink(url) {
   const { browserTab } = useDevice();
 
   const [openLink] = useAction(async () => {
-    if (await browserTab.isRequired()) await browserTab.openUrl(url);
+    if (await browserTab.isRequired(url)) await browserTab.openUrl(url);
     else navigation.navigate('Browser', { url });
   });
   return openLink;

@@ -1,10 +1,13 @@
 import { ProfileForm } from '../../components/account/ProfileForm';
 import { ScreenIntro } from '../../components/ScreenIntro';
 import { TopBar } from '../../components/TopBar';
+import { useGoBack } from '../../hooks/useGoBack';
 
-export function EditProfileScreen({ navigation }) {
+export function EditProfileScreen() {
+  const goBack = useGoBack();
+
   return (
-    <ProfileForm header={<TopBar />} submitLabel="Save" onSaved={navigation.goBack}>
+    <ProfileForm header={<TopBar />} submitLabel="Save" onSaved={goBack}>
       <ScreenIntro label="What other people see" title="Edit your profile." accent="profile." />
     </ProfileForm>
   );

@@ -7,7 +7,7 @@ import { describeError } from '../../domain/errors';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { SPACING } from '../../theme/metrics';
 
-function explainStatus({ isOffline, isSessionExpired, localError, failedCount, pendingCount }) {
+function explainStatus({ isOffline, isSessionExpired, blockingError, failedCount, pendingCount }) {
   if (failedCount > 0) {
     return {
       icon: 'alert-circle-outline',
@@ -29,8 +29,8 @@ function explainStatus({ isOffline, isSessionExpired, localError, failedCount, p
       message: 'Your session has ended. Nothing is lost: sign in again to sync',
     };
   }
-  if (localError) {
-    return { icon: 'warning-outline', tone: 'warning', message: describeError(localError) };
+  if (blockingError) {
+    return { icon: 'warning-outline', tone: 'warning', message: describeError(blockingError) };
   }
   if (pendingCount > 0) {
     return {
@@ -51,7 +51,13 @@ export function SyncStatusCard({ onPress }) {
   const { icon, tone, message } = explainStatus(status);
 
   return (
-    <Card onPress={onPress} label={`Sync status: ${status.label}`} style={styles.card}>
+    <Card
+      accessible
+      accessibilityHint={message}
+      onPress={onPress}
+      label={`Sync status: ${status.label}`}
+      style={styles.card}
+    >
       <Icon name={icon} tone={tone} size={24} />
       <View style={styles.texts}>
         <AppText variant="title">{status.label}</AppText>
