@@ -28,6 +28,12 @@ async function takePhoto() {
   return result.canceled ? null : result.assets[0].uri;
 }
 
+/** Returns, once, the URIs that a picker delivered after Android had destroyed the activity. */
+async function claimPendingPhotos() {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result?.assets?.map((asset) => asset.uri) ?? [];
+}
+
 function getPhotoDirectory() {
   return new Directory(Paths.document, PHOTO_DIRECTORY_NAME);
 }
@@ -59,6 +65,7 @@ export const photos = {
   pickFromLibrary,
   requestCameraPermission,
   takePhoto,
+  claimPendingPhotos,
   storePhoto,
   storeBytes,
   getUri: (path) => getPhotoFile(path).uri,

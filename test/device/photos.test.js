@@ -10,6 +10,7 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -133,5 +134,17 @@ describe('pickers', () => {
     ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
 
     expect(await photos.takePhoto()).toBeNull();
+  });
+});
+
+describe('claimPendingPhotos', () => {
+  test.each([
+    ['a photo', { canceled: false, assets: [{ uri: SOURCE_URI }] }, [SOURCE_URI]],
+    ['an error', { code: 'ERR_PICKER', message: 'Failed' }, []],
+    ['null', null, []],
+  ])('returns the URIs of a pending result that is %s', async (_, result, expectedUris) => {
+    ImagePicker.getPendingResultAsync.mockResolvedValue(result);
+
+    expect(await photos.claimPendingPhotos()).toEqual(expectedUris);
   });
 });

@@ -15,10 +15,12 @@ export function createFakePhotos() {
     cameraPermissionState: cameraPermission.permissionState,
     documentDirectory: 'file:///documents/',
     pickedUris: ['file:///cache/picked.heic'],
+    pendingUris: [],
 
     pickFromLibrary: async ({ maxCount }) => photos.pickedUris.slice(0, maxCount),
     requestCameraPermission: cameraPermission.requestPermission,
     takePhoto: async () => 'file:///cache/camera.jpg',
+    claimPendingPhotos: async () => photos.pendingUris.splice(0),
     storePhoto: () => photos.storeBytes(SAMPLE_JPEG_BYTES),
     async storeBytes(bytes) {
       const path = `photos/${randomUUID()}.jpg`;

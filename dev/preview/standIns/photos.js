@@ -49,6 +49,7 @@ export async function createPhotos(simulator) {
     pickFromLibrary: ({ maxCount }) => chooseImageUris(maxCount),
     requestCameraPermission: () => simulator.requestPermission('cameraPermission'),
     takePhoto: async () => (await chooseImageUris(1))[0] ?? null,
+    claimPendingPhotos: async () => [],
     storePhoto: async (uri) => storeBlob(await encodeJpeg(uri)),
     storeBytes: (jpegBytes) => storeBlob(new Blob([jpegBytes], { type: 'image/jpeg' })),
     getUri: (path) => urisByPath.get(path) ?? MISSING_FILE_URI,

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { QuickSaveForm } from './QuickSaveForm';
+import { useRecoveredDraft } from './useRecoveredDraft';
 import { isPlaceKind } from '../../../functions/shared/kinds';
 import { describeError } from '../../domain/errors';
 import { useTables } from '../../hooks/useAccount';
@@ -38,6 +39,7 @@ export function QuickSaveSheet({ isOpen, onClose }) {
   const navigation = useNavigation();
   const showToast = useToast();
   const draft = useNextDraft();
+  const [recoveredDraft, clearRecoveredDraft] = useRecoveredDraft();
   useShareErrorToast();
 
   function openItem(item) {
@@ -62,6 +64,14 @@ export function QuickSaveSheet({ isOpen, onClose }) {
   return (
     <>
       {isOpen && <QuickSaveForm onClose={onClose} onSaved={confirmSave} onOpenItem={openItem} />}
+      {recoveredDraft && (
+        <QuickSaveForm
+          draft={recoveredDraft}
+          onClose={clearRecoveredDraft}
+          onSaved={confirmSave}
+          onOpenItem={openItem}
+        />
+      )}
       {draft && (
         <QuickSaveForm
           key={draft.id}
