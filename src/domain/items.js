@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { replacePhoto } from './photos';
 import { AUTOMATIC_EDIT_TIME, createRow, editRow } from './rows';
 import { parseFields } from './validation';
-import { ITEM_KINDS } from '../../functions/shared/kinds';
+import { isPlaceKind, ITEM_KINDS } from '../../functions/shared/kinds';
 import {
   addressSchema,
   commentSchema,
@@ -18,6 +18,8 @@ const ITEM_SCHEMAS = {
   comment: v.nullable(commentSchema),
   address: v.nullable(addressSchema),
 };
+
+const NO_PIN = { lat: null, lng: null };
 
 const ITEM_DEFAULTS = {
   url: null,
@@ -85,6 +87,8 @@ export function editItem(item, { localImagePath, ...fields }) {
   if (isChanged('title')) changes.isTitleCustom = true;
   if (isChanged('kind')) changes.isKindCustom = true;
   if (isChanged('url')) changes.isInspected = false;
+  // Only a place shows its pin. On another kind, followers could read one that its owner cannot see.
+  if (isChanged('kind') && !isPlaceKind(changes.kind)) Object.assign(changes, NO_PIN);
 
   const editedItem = editRow(item, changes);
   return localImagePath === undefined
@@ -92,17 +96,22 @@ export function editItem(item, { localImagePath, ...fields }) {
     : replacePhoto('items', editedItem, localImagePath);
 }
 
-function isLessSpecificKind(candidateKind, currentKind) {
-  return candidateKind === 'place' && currentKind === 'restaurant';
+/** A page can neither make a restaurant a plain place nor take a pin off the map. */
+function canAdoptKind(item, kind) {
+  if (item.isKindCustom) return false;
+  if (kind === 'place') return item.kind !== 'restaurant';
+  return isPlaceKind(kind) || item.lat === null;
 }
 
 /** Completes the item from its page's metadata, and keeps everything that the user chose. */
 export function applyLinkMetadata(item, { kind, title, imageUrl, lat, lng, address }) {
   const changes = { isInspected: true };
   if (title && !item.isTitleCustom) changes.title = title;
-  if (kind && !item.isKindCustom && !isLessSpecificKind(kind, item.kind)) changes.kind = kind;
+  if (kind && canAdoptKind(item, kind)) changes.kind = kind;
   if (imageUrl && !item.imageUrl && !item.localImagePath) changes.imageUrl = imageUrl;
-  if (address && !item.address) changes.address = address;
-  if (lat != null && item.lat === null) Object.assign(changes, { lat, lng });
+  if (isPlaceKind(changes.kind ?? item.kind)) {
+    if (address && !item.address) changes.address = address;
+    if (lat != null && item.lat === null) Object.assign(changes, { lat, lng });
+  }
   return editRow(item, changes, AUTOMATIC_EDIT_TIME);
 }

@@ -44,12 +44,17 @@ function isPrivateByDefault({ position }, collections) {
   return collections.length > 0 && collections.every(({ visibility }) => visibility === 'private');
 }
 
+function resolveLocation(kind, form, detected) {
+  if (!isPlaceKind(kind)) return { lat: null, lng: null, address: null };
+  const { lat, lng } = form.position ?? detected;
+  return { lat, lng, address: detected.address };
+}
+
 /** Returns the values that the form shows. `collections` are the rows of `form.collectionIds`. */
 export function resolveForm(form, collections) {
   const detected = parseSharedText(form.text);
   const title = form.title ?? detected.title;
   const kind = form.kind ?? refinePlaceKind(detectKind(form, detected), title);
-  const { lat, lng } = form.position && isPlaceKind(kind) ? form.position : detected;
   // Free text that is too long for a title is kept whole as the comment.
   const isLongText = !detected.url && form.text.trim().length > TITLE_MAX_LENGTH;
 
@@ -58,8 +63,7 @@ export function resolveForm(form, collections) {
     kind,
     title,
     fallbackTitle: getFallbackTitle(form),
-    lat,
-    lng,
+    ...resolveLocation(kind, form, detected),
     comment: form.comment ?? (isLongText ? form.text : ''),
     isPrivate: form.isPrivate ?? isPrivateByDefault(form, collections),
     isTitleCustom: form.title !== null,

@@ -13,6 +13,15 @@ function resolveValues(fields, collections = []) {
 }
 
 describe('resolveForm', () => {
+  test('drops a detected position and address when the kind is not a place', () => {
+    const values = resolveValues({
+      text: 'Home\nRua Garrett 120\n38.7107, -9.1420',
+      kind: 'photo',
+    });
+
+    expect(values).toMatchObject({ lat: null, lng: null, address: null });
+  });
+
   test.each([
     [{ text: 'Ask Noor about the bakery' }, 'link'],
     [{ photos: PHOTOS }, 'photo'],

@@ -1,0 +1,38 @@
+import { applyLinkMetadata, createItem, editItem } from '../../../src/domain/items';
+
+const PIN = { lat: 38.71, lng: -9.14 };
+const NO_PIN = { lat: null, lng: null };
+
+function buildItem(fields) {
+  return createItem({ id: 'item', ownerId: 'ana', title: 'Tiles', ...fields });
+}
+
+describe('editItem', () => {
+  test('removes the pin of a place that becomes a photo', () => {
+    const place = buildItem({ kind: 'place', ...PIN });
+
+    expect(editItem(place, { kind: 'photo' })).toMatchObject(NO_PIN);
+  });
+
+  test('keeps the pin of a place that becomes a restaurant', () => {
+    const place = buildItem({ kind: 'place', ...PIN });
+
+    expect(editItem(place, { kind: 'restaurant' })).toMatchObject(PIN);
+  });
+});
+
+describe('applyLinkMetadata', () => {
+  test('does not take a pinned place off the map', () => {
+    const place = buildItem({ kind: 'place', ...PIN });
+
+    expect(applyLinkMetadata(place, { kind: 'link' }).kind).toBe('place');
+  });
+
+  test('adds no pin or address to an item that the user made a link', () => {
+    const link = buildItem({ kind: 'link', isKindCustom: true });
+
+    const item = applyLinkMetadata(link, { kind: 'place', address: 'Rua Garrett 120', ...PIN });
+
+    expect(item).toMatchObject({ ...NO_PIN, address: null });
+  });
+});
