@@ -16,6 +16,7 @@ import {
   TITLE_MAX_LENGTH,
   URL_MAX_LENGTH,
 } from './limits.js';
+import { removeLoneSurrogates } from './text.js';
 
 export const REPORT_TARGET_TYPES = ['person', 'item', 'note', 'message'];
 export const REPORT_REASONS = ['spam', 'harassment', 'explicit', 'other'];
@@ -26,6 +27,7 @@ const HANDLE_LENGTH_MESSAGE = `A handle has ${HANDLE_MIN_LENGTH} to ${HANDLE_MAX
 function createTextSchema(maxLength) {
   return v.pipe(
     v.string(),
+    v.transform(removeLoneSurrogates),
     v.trim(),
     v.maxLength(
       maxLength,

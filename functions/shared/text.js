@@ -1,6 +1,7 @@
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
 const TRAILING_HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
+const SURROGATE_PATTERN = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 
 /** Lowercase letters that Unicode decomposition does not reduce to their base form. */
 const BASE_LETTERS = {
@@ -38,6 +39,11 @@ export function truncateText(text, maxLength) {
 export function shortenText(text, maxLength) {
   if (text.length <= maxLength) return text;
   return `${truncateText(text, maxLength - 1).trimEnd()}…`;
+}
+
+/** Text that another app cut inside an emoji has no UTF-8 encoding, so Firestore cannot store it. */
+export function removeLoneSurrogates(text) {
+  return text.replace(SURROGATE_PATTERN, '$1');
 }
 
 export function collapseWhitespace(text) {

@@ -65,6 +65,15 @@ describe('push', () => {
     expect(await fetchServerItems(phone)).toHaveLength(110);
   });
 
+  test('sends text that has half of a surrogate pair', async () => {
+    const phone = await createSignedInPhone();
+
+    await saveItems(phone.account, [{ ...FILM, comment: '🔥 Tense \ud83d' }]);
+    await waitUntilPushed(phone);
+
+    expect(await fetchServerItems(phone)).toMatchObject([{ comment: '🔥 Tense' }]);
+  });
+
   test('leaves one item on the server when a reply is lost', async () => {
     const phone = await createSignedInPhone();
     const droppedReply = dropNextPushReply(phone);
