@@ -24,6 +24,11 @@ export function isRefusal(error) {
   return error instanceof BackendError && error.code === 'refused';
 }
 
+/** True for a failure of the network, the session or the disk, which is no fault of a row. */
+export function isTransientError(error) {
+  return error instanceof StorageError || (error instanceof BackendError && !isRefusal(error));
+}
+
 const BACKEND_ERROR_MESSAGES = {
   unreachable: 'Can’t reach Findling right now. Check your connection and try again.',
   refused: 'That didn’t go through. Try again.',

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import { PHOTO_URL_FIELDS } from './photos';
 import { omitLocalFields } from './rows';
+import { COLLECTION_MAX_ENTRIES } from '../../functions/shared/limits';
 
 /** The content that a deleted row loses on the server. */
 const TOMBSTONE_FIELDS = {
@@ -43,6 +44,18 @@ function mergeFields(localRow, remoteRow) {
   return mergedRow;
 }
 
+/** The server refuses a collection above its limit, so the edit that hides one is sent alone. */
+function isolatePrivacyEdit(mergedRow, remoteRow) {
+  const { itemIds, visibility, editedAt } = mergedRow;
+  const isBecomingPrivate = visibility === 'private' && remoteRow?.visibility === 'followers';
+  if (!isBecomingPrivate || itemIds.length <= COLLECTION_MAX_ENTRIES) return mergedRow;
+  return {
+    ...remoteRow,
+    visibility,
+    editedAt: { ...remoteRow.editedAt, visibility: editedAt.visibility },
+  };
+}
+
 /**
  * Returns what the server should hold, given an unsynced row and the server's copy (or null).
  * Each field takes its latest edit, and no edit revives a tombstone. Merging twice changes nothing,
@@ -52,13 +65,13 @@ export function mergeRows({ tableName, localRow, remoteRow }) {
   if (remoteRow?.deletedAt) return remoteRow;
 
   const mergedRow = remoteRow ? mergeFields(localRow, remoteRow) : omitLocalFields(localRow);
-  if (!localRow.deletedAt) return mergedRow;
+  if (!localRow.deletedAt) return isolatePrivacyEdit(mergedRow, remoteRow);
   return { ...mergedRow, ...TOMBSTONE_FIELDS[tableName], deletedAt: localRow.deletedAt };
 }
 
 /** Returns the photo fields to keep. The local file is stale once the photo changed elsewhere. */
 function keepLocalPhoto(tableName, localRow, nextRow) {
-  if (!localRow?.localImagePath || nextRow.deletedAt) return {};
+  if (!localRow?.localImagePath) return {};
 
   const { localImagePath, hasPendingPhoto } = localRow;
   if (hasPendingPhoto) return { localImagePath, hasPendingPhoto };
@@ -68,12 +81,14 @@ function keepLocalPhoto(tableName, localRow, nextRow) {
 
 /** Returns what the phone should hold after a push or a pull has shown it `remoteRow`. */
 export function reconcileRow({ tableName, localRow, remoteRow }) {
+  if (remoteRow.deletedAt) return { ...remoteRow, syncState: 'synced' };
+
   const syncedRow = {
     ...remoteRow,
     ...keepLocalPhoto(tableName, localRow, remoteRow),
     syncState: 'synced',
   };
-  if (!localRow || localRow.syncState === 'synced' || remoteRow.deletedAt) return syncedRow;
+  if (!localRow || localRow.syncState === 'synced') return syncedRow;
 
   const mergedRow = mergeFields(localRow, remoteRow);
   if (localRow.deletedAt) mergedRow.deletedAt = localRow.deletedAt;

@@ -80,9 +80,14 @@ function isNewImport(row) {
   return Boolean(row.isImported) && !row.baseRow;
 }
 
+/** By `createdAt`, an unfollow would precede an earlier first reply, which needs that follow. */
+function getQueueTime(row) {
+  return row.deletedAt ?? row.createdAt;
+}
+
 /** Oldest first, with imported rows last so that they never delay today's save. */
 export function comparePushOrder(first, second) {
-  return isNewImport(first) - isNewImport(second) || first.createdAt - second.createdAt;
+  return isNewImport(first) - isNewImport(second) || getQueueTime(first) - getQueueTime(second);
 }
 
 export function recordPushFailure(row) {

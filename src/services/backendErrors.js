@@ -17,13 +17,18 @@ const ERROR_CODES_BY_STATUS = {
   'auth/user-token-expired': 'unauthenticated',
 };
 
+/** From Firestore, these mean transaction contention or an index that is still being built. */
+const TRANSIENT_FIRESTORE_STATUSES = ['already-exists', 'failed-precondition'];
+
 /** Returns the BackendError for a Firebase `status`, such as 'permission-denied'. */
 export function createBackendError(status, options) {
   return new BackendError(ERROR_CODES_BY_STATUS[status] ?? 'unreachable', options);
 }
 
 export function toBackendError(error) {
-  return error instanceof FirebaseError ? createBackendError(error.code, { cause: error }) : error;
+  if (!(error instanceof FirebaseError)) return error;
+  const status = TRANSIENT_FIRESTORE_STATUSES.includes(error.code) ? 'unavailable' : error.code;
+  return createBackendError(status, { cause: error });
 }
 
 export function throwBackendError(error) {

@@ -1,5 +1,5 @@
 import { listLiveRows } from './selectors';
-import { deleteRowsWithUndo, restoreDeletedRows } from './undo';
+import { deleteRowsWithUndo, restoreDeletedRows, UNDO_PERIOD_MS } from './undo';
 import { addEntries, removeEntries, restoreEntries } from '../domain/collections';
 import { createItem, editItem } from '../domain/items';
 
@@ -51,6 +51,8 @@ export async function deleteItems(account, itemIds) {
     }
     return collections;
   });
+  // Writing thousands of rows takes seconds, and Undo is offered only now.
+  account.sync.deferRows(itemIds, UNDO_PERIOD_MS);
 
   return function undoDeletion() {
     return account.database.write((batch) => {

@@ -1,10 +1,6 @@
 import { createSyncTask } from './syncTask';
-import { BackendError, isRefusal } from '../domain/errors';
-import { applyUploadedPhoto } from '../domain/photos';
-
-function needsUpload(row) {
-  return row.hasPendingPhoto && !row.deletedAt;
-}
+import { isTransientError } from '../domain/errors';
+import { applyUploadedPhoto, isAwaitingUpload } from '../domain/photos';
 
 /** Uploads the photos of pending rows, apart from the push so that a slow one blocks nothing. */
 export function createPhotoWorker(context) {
@@ -25,8 +21,7 @@ export function createPhotoWorker(context) {
     try {
       photoUrl = await backend.mediaStore.put(device.photos.getUri(entry.row.localImagePath));
     } catch (error) {
-      const isTransient = error instanceof BackendError && !isRefusal(error);
-      if (isTransient) throw error;
+      if (isTransientError(error)) throw error;
       await pendingQueue.recordFailure(entry);
       return;
     }
@@ -35,7 +30,7 @@ export function createPhotoWorker(context) {
   }
 
   const requestRun = createSyncTask(context, async () => {
-    const [entry] = pendingQueue.listEntries({ isEligible: needsUpload, maxCount: 1 });
+    const [entry] = pendingQueue.listEntries({ isEligible: isAwaitingUpload, maxCount: 1 });
     if (!entry) return;
     await uploadPhoto(entry);
     requestRun();

@@ -1,16 +1,12 @@
-import isEqual from 'fast-deep-equal';
-
 import { pushRows } from './pushRows';
 import { createSyncTask } from './syncTask';
-import { isRefusal } from '../domain/errors';
-import { omitLocalFields } from '../domain/rows';
+import { isTransientError } from '../domain/errors';
+import { isAwaitingUpload } from '../domain/photos';
 
 const ITEM_BATCH_SIZE = 100;
 
-/** A new row waits for its photo. An edit, which may make the row private, does not. */
 function isReadyToPush(row) {
-  if (!row.hasPendingPhoto || row.deletedAt) return true;
-  return Boolean(row.baseRow) && !isEqual(omitLocalFields(row), row.baseRow);
+  return !isAwaitingUpload(row);
 }
 
 /** Consecutive items share a transaction. Other rows go singly, within the rules' access-call limit. */
@@ -33,7 +29,7 @@ export function createPushWorker(context) {
       );
     } catch (error) {
       // Rules also refuse a request whose session ended in flight, which is no fault of the row.
-      if (!isRefusal(error) || !connection.canSync()) throw error;
+      if (isTransientError(error) || !connection.canSync()) throw error;
       if (entries.length === 1) await pendingQueue.recordFailure(entries[0]);
       else for (const entry of entries) await pushBatch([entry]);
     }

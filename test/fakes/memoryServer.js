@@ -1,9 +1,10 @@
-// Firestore in memory, for tests that need fake timers or thousands of runs. It has no rules beyond
-// hiding private rows; the same fault sequences also run against the emulators.
+// Firestore in memory, for tests that need fake timers or thousands of runs. Its only rules hide
+// private rows and limit a collection; the same fault sequences also run against the emulators.
 import isEqual from 'fast-deep-equal';
 
 import { createEmitter } from './emitter';
 import { createMemoryQueries, isShared } from './memoryQueries';
+import { COLLECTION_MAX_ENTRIES } from '../../functions/shared/limits';
 import { BackendError } from '../../src/domain/errors';
 
 function createMemoryAuth() {
@@ -32,6 +33,7 @@ export function createMemoryServer() {
     collections: new Map(),
     notes: new Map(),
     follows: new Map(),
+    deletionMarkers: new Map(),
   };
   const commitEmitter = createEmitter();
   const queries = createMemoryQueries(listRows);
@@ -87,6 +89,9 @@ export function createMemoryServer() {
         watchResult(() => queries[queryName](parameters), onRows),
       async updateRows(collectionPath, ids, getNextRow) {
         const rows = ids.map((id) => getNextRow(id, readRow(collectionPath, id)));
+        if (rows.some((row) => row.itemIds?.length > COLLECTION_MAX_ENTRIES)) {
+          throw new BackendError('refused');
+        }
         commitRows(
           collectionPath,
           rows.filter((row) => !isEqual(row, readRow(collectionPath, row.id))),

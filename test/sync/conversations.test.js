@@ -5,6 +5,7 @@ import { BackendError } from '../../src/domain/errors';
 import { openConversation } from '../../src/store/conversations';
 import { saveItems } from '../../src/store/items';
 import { sendMessage } from '../../src/store/messages';
+import { unfollowPerson } from '../../src/store/relations';
 import { CONVERSATION_PAGE_SIZE } from '../../src/sync/conversations/conversationListWorker';
 import { LIVE_THREAD_PAGE_SIZE, THREAD_PAGE_SIZE } from '../../src/sync/conversations/threadPages';
 import { openAdminProject } from '../support/adminProject';
@@ -134,6 +135,20 @@ describe('the conversation list', () => {
 });
 
 describe('a thread', () => {
+  test('sends a first reply before an unfollow that was made after it', async () => {
+    const { ana, noor } = await createFollowingPhones();
+    const note = await pushNote(noor);
+    ana.device.network.setConnected(false);
+    const conversationId = await openConversation(ana.account, note);
+    const message = await sendMessage(ana.account, conversationId, REPLY_BODY);
+    await waitUntil(() => Date.now() > message.createdAt);
+    await unfollowPerson(ana.account, noor.user.userId);
+
+    await reconnectAndSync(ana);
+
+    expect(await waitForRow(noor, 'messages', message.id)).toMatchObject({ body: REPLY_BODY });
+  });
+
   test('sends a first reply that was written offline, after a restart', async () => {
     const { ana, noor } = await createFollowingPhones();
     const note = await pushNote(noor);

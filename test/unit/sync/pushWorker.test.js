@@ -1,4 +1,6 @@
+import { COLLECTION_MAX_ENTRIES } from '../../../functions/shared/limits';
 import { BackendError } from '../../../src/domain/errors';
+import { addToCollection, saveCollection, updateCollection } from '../../../src/store/collections';
 import { deleteItems, saveItems, updateItems } from '../../../src/store/items';
 import { UNDO_PERIOD_MS } from '../../../src/store/undo';
 import { discardFailedRow } from '../../../src/store/unsyncedRows';
@@ -145,6 +147,57 @@ describe('a refused row', () => {
   });
 });
 
+describe('an error that is not from the backend', () => {
+  test('does not block later rows when one row causes it', async () => {
+    const phone = await createMemoryPhone();
+    recordBatches(phone, ({ args, sendRequest }) => {
+      if (args[1].includes('malformed')) throw new TypeError('Cannot serialize row');
+      return sendRequest();
+    });
+
+    await saveItems(phone.account, [
+      { ...FILM, id: 'malformed' },
+      { ...FILM, id: 'accepted' },
+    ]);
+    await advanceUntilSettled();
+
+    expect(phone.server.listRows('items')).toMatchObject([{ id: 'accepted' }]);
+  });
+
+  test('counts against no row when the disk is full', async () => {
+    const phone = await createMemoryPhone();
+    phone.link.isServerReachable = false;
+    const [item] = await saveItems(phone.account, [FILM]);
+    phone.device.storage.setDiskFull(true);
+    phone.link.isServerReachable = true;
+    await advanceUntilSettled();
+
+    phone.device.storage.setDiskFull(false);
+    await advanceUntilSettled();
+
+    expect(phone.getTables().items.get(item.id).syncState).toBe('synced');
+  });
+});
+
+test('a collection that a merge took above its limit can still be made private', async () => {
+  const phone = await createMemoryPhone();
+  const { id } = await saveCollection(phone.account, { title: 'Films', visibility: 'followers' });
+  await advanceUntilSettled();
+  const otherPhone = await createMemoryPhone(phone.server);
+  phone.link.isServerReachable = false;
+  const itemIds = Array.from({ length: COLLECTION_MAX_ENTRIES }, (_, index) => `item-${index}`);
+  await addToCollection(otherPhone.account, id, itemIds);
+  await addToCollection(phone.account, id, ['excess']);
+  await updateCollection(phone.account, id, { visibility: 'private' });
+  await advanceUntilSettled();
+
+  phone.link.isServerReachable = true;
+  await advanceUntilSettled();
+
+  expect(phone.server.listRows('collections')).toMatchObject([{ visibility: 'private' }]);
+  expect(phone.getTables().collections.get(id).itemIds).toContain('excess');
+});
+
 describe('a row edited in flight', () => {
   test('is pushed again', async () => {
     const phone = await createMemoryPhone();
@@ -168,6 +221,20 @@ describe('a deletion', () => {
     await jest.advanceTimersByTimeAsync(UNDO_PERIOD_MS - 1);
 
     expect(phone.server.listRows('items')).toMatchObject([{ deletedAt: null }]);
+  });
+
+  test('has its whole Undo period after a slow write', async () => {
+    const phone = await createMemoryPhone();
+    const item = await saveSyncedItem(phone, FILM);
+    jest
+      .spyOn(phone.device.storage, 'beforeWrite')
+      .mockImplementationOnce(() => jest.advanceTimersByTime(UNDO_PERIOD_MS / 2));
+    const undoDeletion = await deleteItems(phone.account, [item.id]);
+
+    await jest.advanceTimersByTimeAsync(UNDO_PERIOD_MS - 1);
+    await undoDeletion();
+
+    expect(phone.getTables().items.get(item.id)).toMatchObject({ ...FILM, deletedAt: null });
   });
 
   test('cannot be undone once it is pushed', async () => {

@@ -1,0 +1,14 @@
+import { FirebaseError } from 'firebase/app';
+
+import { createBackendError, toBackendError } from '../../../src/services/backendErrors';
+
+test.each(['aborted', 'already-exists', 'failed-precondition'])(
+  'the Firestore status %s is transient',
+  (status) => {
+    expect(toBackendError(new FirebaseError(status, 'Contention')).code).toBe('unreachable');
+  },
+);
+
+test('the status failed-precondition of a function is a refusal', () => {
+  expect(createBackendError('failed-precondition').code).toBe('refused');
+});
