@@ -1,8 +1,8 @@
 rules_version = '2';
 
-// Whatever is not matched here is denied: login codes, rate limits, media, reports and deletion
-// markers belong to the server. The numbers repeat functions/shared/limits.js, and
-// test/rules/limits.test.js checks each one at its boundary.
+// Whatever is not matched here is denied: login codes, rate limits, media and reports belong to the
+// server. The numbers repeat functions/shared/limits.js, and test/rules/limits.test.js checks each
+// one at its boundary.
 service cloud.firestore {
   match /databases/{database}/documents {
 
@@ -426,6 +426,11 @@ service cloud.firestore {
 
     match /feed/{userId}/rows/{rowId} {
       allow read: if isSignedIn() && isCaller(userId);
+    }
+
+    // The marker tells the account's other phones to erase their copies.
+    match /deletionMarkers/{userId} {
+      allow get: if request.auth != null && isCaller(userId);
     }
   }
 }

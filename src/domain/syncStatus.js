@@ -3,13 +3,13 @@ export function describeSyncStatus({
   isOffline,
   isRestoring,
   isSessionExpired,
-  localError,
+  blockingError,
   pendingCount,
   failedCount,
 }) {
   const parts = [];
   if (isOffline) parts.push('Offline');
-  else if (isSessionExpired || localError) parts.push('Paused');
+  else if (isSessionExpired || blockingError) parts.push('Paused');
   if (pendingCount > 0) parts.push(`Pending ${pendingCount}`);
   if (failedCount > 0) parts.push(`Failed ${failedCount}`);
   if (parts.length > 0) return parts.join(' · ');

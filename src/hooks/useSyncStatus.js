@@ -6,13 +6,13 @@ import { hasPulledOwnRows } from '../store/selectors';
 import { selectFailedCount, selectPendingCount } from '../store/unsyncedRows';
 
 export function useSyncStatus() {
-  const { isConnected, isReachable, isAuthenticated, localError, restoreProgress } = useStore(
+  const { isConnected, isReachable, isAuthenticated, blockingError, restoreProgress } = useStore(
     useAccount().sync.store,
   );
   const status = {
     isOffline: isConnected === false || !isReachable,
     isSessionExpired: isAuthenticated === false,
-    localError,
+    blockingError,
     pendingCount: useTables(selectPendingCount),
     failedCount: useTables(selectFailedCount),
     isRestoring: useTables((tables) => !hasPulledOwnRows(tables, 'items')),

@@ -1,5 +1,5 @@
 import { recoverCorruptShards } from '../store/corruption';
-import { createDatabase } from '../store/database/database';
+import { createDatabase, eraseDatabase } from '../store/database/database';
 import { ACCOUNT_TABLES } from '../store/database/tables';
 import { createSyncEngine } from '../sync/syncEngine';
 
@@ -15,7 +15,14 @@ function deleteUnreferencedPhotos(photos, changes) {
 }
 
 /** Loads one user's data from the phone and starts syncing it. Every action takes the result. */
-export async function openAccount({ userId, email, backend, device, deviceDatabase }) {
+export async function openAccount({
+  userId,
+  email,
+  backend,
+  device,
+  deviceDatabase,
+  onAccountDeleted,
+}) {
   const database = createDatabase({
     storage: device.storage,
     scope: userId,
@@ -24,7 +31,14 @@ export async function openAccount({ userId, email, backend, device, deviceDataba
   await recoverCorruptShards(database, await database.load());
   database.subscribeToChanges((changes) => deleteUnreferencedPhotos(device.photos, changes));
 
-  const sync = createSyncEngine({ userId, database, deviceDatabase, backend, device });
+  const sync = createSyncEngine({
+    userId,
+    database,
+    deviceDatabase,
+    backend,
+    device,
+    onAccountDeleted,
+  });
   sync.start();
   return { userId, email, database, sync, backend, device };
 }
@@ -32,4 +46,13 @@ export async function openAccount({ userId, email, backend, device, deviceDataba
 export async function closeAccount(account) {
   account.sync.stop();
   await account.database.close();
+}
+
+/** Erases the rows and photos of a closed account. Drafts belong to the phone, and stay. */
+export async function eraseAccount({ userId, database, device }) {
+  const { items, profile } = database.getTables();
+  for (const { localImagePath } of [...items.values(), ...profile.values()]) {
+    if (localImagePath) await device.photos.deletePhoto(localImagePath);
+  }
+  await eraseDatabase({ storage: device.storage, scope: userId });
 }

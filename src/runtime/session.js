@@ -1,6 +1,7 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import { closeAccount, openAccount } from './account';
+import { closeAccount, eraseAccount, openAccount } from './account';
 import { eraseDatabase } from '../store/database/database';
 import { putValue, selectValue, writeValue } from '../store/values';
 
@@ -10,10 +11,12 @@ const DELETION_KEY = 'deletingUserId';
 
 /**
  * Who is signed in. The account opens from the stored session record, without waiting for Auth or
- * the network. Only `signOut` and `deleteAccount` erase local data.
+ * the network. Local data is erased only by `signOut` and after the deletion of its account.
  */
 export function createSession({ backend, device, deviceDatabase }) {
   const store = createStore(() => ({ account: null }));
+  // The sign-in screen appears while an erasure is still under way.
+  const runExclusively = pLimit(1);
 
   async function closeSession() {
     const { account } = store.getState();
@@ -23,7 +26,14 @@ export function createSession({ backend, device, deviceDatabase }) {
 
   async function openSession(record) {
     await closeSession();
-    store.setState({ account: await openAccount({ ...record, backend, device, deviceDatabase }) });
+    const account = await openAccount({
+      ...record,
+      backend,
+      device,
+      deviceDatabase,
+      onAccountDeleted: () => signOutUser(record.userId),
+    });
+    store.setState({ account });
   }
 
   async function eraseLocalData(userId) {
@@ -40,35 +50,57 @@ export function createSession({ backend, device, deviceDatabase }) {
     });
   }
 
-  async function signOut() {
-    const { userId } = store.getState().account;
-    await writeValue(deviceDatabase, ERASURE_KEY, userId);
-    await closeSession();
-    await eraseLocalData(userId);
+  async function resumeErasure() {
+    const erasingUserId = selectValue(deviceDatabase.getTables(), ERASURE_KEY);
+    if (erasingUserId) await eraseLocalData(erasingUserId);
+  }
+
+  /** Does nothing unless `userId` is still signed in. */
+  function signOutUser(userId) {
+    return runExclusively(async () => {
+      if (store.getState().account?.userId !== userId) return;
+      await writeValue(deviceDatabase, ERASURE_KEY, userId);
+      await closeSession();
+      await eraseLocalData(userId);
+    });
+  }
+
+  function signOut() {
+    return signOutUser(store.getState().account.userId);
+  }
+
+  async function startSession({ userId, email }) {
+    await resumeErasure();
+    const { account } = store.getState();
+    // An address leads to another user id only after its account was deleted.
+    if (account?.email === email && account.userId !== userId) {
+      await closeSession();
+      await eraseAccount(account);
+    }
+    await device.sessionStorage.writeSession({ userId, email });
+    if (account?.userId !== userId) await openSession({ userId, email });
   }
 
   /** Also renews an expired session, which keeps the account open with its pending rows. */
   async function signIn({ email, code }) {
     const userId = await backend.signInWithCode({ email, code });
-    await device.sessionStorage.writeSession({ userId, email });
-    if (store.getState().account?.userId !== userId) await openSession({ userId, email });
+    await runExclusively(startSession, { userId, email });
   }
 
   async function deleteAccount() {
-    await writeValue(deviceDatabase, DELETION_KEY, store.getState().account.userId);
+    const { userId } = store.getState().account;
+    await writeValue(deviceDatabase, DELETION_KEY, userId);
     try {
       await backend.deleteAccount();
     } catch (error) {
       await writeValue(deviceDatabase, DELETION_KEY, null);
       throw error;
     }
-    await signOut();
+    await signOutUser(userId);
   }
 
   async function restoreSession() {
-    const erasingUserId = selectValue(deviceDatabase.getTables(), ERASURE_KEY);
-    if (erasingUserId) await eraseLocalData(erasingUserId);
-
+    await resumeErasure();
     const record = await device.sessionStorage.readSession();
     if (record) await openSession(record);
   }
@@ -83,7 +115,7 @@ export function createSession({ backend, device, deviceDatabase }) {
       // `unauthenticated` means that the first request succeeded. Otherwise the next start retries.
       if (error.code !== 'unauthenticated') return;
     }
-    await signOut();
+    await signOutUser(deletingUserId);
   }
 
   return { store, signIn, signOut, deleteAccount, restoreSession, resumeDeletion, closeSession };

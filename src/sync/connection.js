@@ -14,7 +14,7 @@ export function createConnection(scheduler) {
     isReachable: true,
     isProfileMissing: false,
     restoreProgress: null,
-    localError: null,
+    blockingError: null,
   }));
 
   function setReachable(isReachable) {

@@ -91,9 +91,11 @@ export function createPullWorker(context, tableName) {
     connection.store.setState({ restoreProgress: null });
   }
 
-  const requestRun = createSyncTask(context, () =>
-    tableName === 'items' && !getCursor().isComplete ? restoreWithProgress() : pullChanges(),
-  );
+  function pullTable() {
+    return tableName === 'items' && !getCursor().isComplete ? restoreWithProgress() : pullChanges();
+  }
+
+  const requestRun = createSyncTask(context, pullTable, { isEssential: true });
 
   return {
     requestRun,

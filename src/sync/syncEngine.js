@@ -4,20 +4,12 @@ import { createScheduler } from './scheduler';
 import { createWorkers } from './workers';
 
 /** Runs one account's workers whenever the phone is connected and Auth's user is `userId`. */
-export function createSyncEngine({ userId, database, deviceDatabase, backend, device }) {
+export function createSyncEngine(accountContext) {
+  const { userId, database, backend, device } = accountContext;
   const scheduler = createScheduler();
   const connection = createConnection(scheduler);
   const pendingQueue = createPendingQueue({ database, scheduler });
-  const workers = createWorkers({
-    userId,
-    database,
-    deviceDatabase,
-    backend,
-    device,
-    scheduler,
-    connection,
-    pendingQueue,
-  });
+  const workers = createWorkers({ ...accountContext, scheduler, connection, pendingQueue });
   const { store } = connection;
   let unsubscribeFunctions = [];
   let stopListenerFunctions = null;

@@ -4,8 +4,9 @@ import { BackendError } from '../domain/errors';
 /**
  * Returns `requestRun()`, which runs `runTask` while sync is possible: never twice at a time, once
  * more if requested during a run, and again with backoff after a failure. It never rejects.
+ * With `isEssential`, the status is not "Synced" while the server declines the task's requests.
  */
-export function createSyncTask({ connection, scheduler }, runTask) {
+export function createSyncTask({ connection, scheduler }, runTask, { isEssential = false } = {}) {
   let isRequested = false;
   let isRunning = false;
   let currentRun = null;
@@ -15,18 +16,23 @@ export function createSyncTask({ connection, scheduler }, runTask) {
 
   function recordSuccess() {
     failureCount = 0;
-    if (lastError && connection.store.getState().localError === lastError) {
-      connection.store.setState({ localError: null });
+    if (lastError && connection.store.getState().blockingError === lastError) {
+      connection.store.setState({ blockingError: null });
     }
+  }
+
+  /** An unreachable server and an expired session have a status of their own. */
+  function isBlockingError(error) {
+    if (!(error instanceof BackendError)) return true;
+    return isEssential && error.code !== 'unreachable' && connection.canSync();
   }
 
   function recordFailure(error) {
     failureCount += 1;
     cancelRetry = scheduler.scheduleCall(requestRun, getBackoffMs(failureCount));
-    // A backend failure already shows as "Offline". Anything else, such as a full disk, is shown too.
-    if (!(error instanceof BackendError)) {
+    if (isBlockingError(error)) {
       lastError = error;
-      connection.store.setState({ localError: error });
+      connection.store.setState({ blockingError: error });
     }
   }
 

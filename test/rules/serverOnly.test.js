@@ -24,27 +24,35 @@ describe('feed rows', () => {
   });
 });
 
-describe.each([
-  'deletionMarkers',
-  'loginCodes',
-  'media',
-  'media/photo/chunks',
-  'rateLimits',
-  'reports',
-])('%s', (collectionPath) => {
-  test.each(ROLES)('denies get by %s', async (role) => {
-    expect(await getOutcome(getClient(role).fetchRow(collectionPath, role))).toBe('denied');
+describe.each(['loginCodes', 'media', 'media/photo/chunks', 'rateLimits', 'reports'])(
+  '%s',
+  (collectionPath) => {
+    test.each(ROLES)('denies get by %s', async (role) => {
+      expect(await getOutcome(getClient(role).fetchRow(collectionPath, role))).toBe('denied');
+    });
+
+    test.each(ROLES)('denies write by %s', async (role) => {
+      const request = getClient(role).setDocument(`${collectionPath}/${role}`, { ownerId: role });
+
+      expect(await getOutcome(request)).toBe('denied');
+    });
+  },
+);
+
+describe('a deletion marker', () => {
+  test.each(listOutcomes(['deleted']))('get by %s is %s', async (role, expected) => {
+    expect(await getOutcome(getClient(role).fetchRow('deletionMarkers', 'deleted'))).toBe(expected);
   });
 
   test.each(ROLES)('denies write by %s', async (role) => {
-    const request = getClient(role).setDocument(`${collectionPath}/${role}`, { ownerId: role });
+    const request = getClient(role).setDocument(`deletionMarkers/${role}`, { expiresAt: null });
 
     expect(await getOutcome(request)).toBe('denied');
   });
-});
 
-test('denies a deleted account the removal of its deletion marker', async () => {
-  const request = getClient('deleted').deleteDocument('deletionMarkers/deleted');
+  test('denies delete by its account', async () => {
+    const request = getClient('deleted').deleteDocument('deletionMarkers/deleted');
 
-  expect(await getOutcome(request)).toBe('denied');
+    expect(await getOutcome(request)).toBe('denied');
+  });
 });

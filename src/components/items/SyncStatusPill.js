@@ -7,7 +7,7 @@ import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
 function selectTone(status) {
-  if (status.failedCount > 0 || status.localError) return 'danger';
+  if (status.failedCount > 0 || status.blockingError) return 'danger';
   if (status.isOffline && status.pendingCount === 0) return 'muted';
   if (status.pendingCount > 0 || status.isSessionExpired || status.isRestoring) return 'warning';
   return 'success';

@@ -9,9 +9,9 @@ import { SkeletonRows } from '../SkeletonRows';
 /** Stands in for `subject` ("Your circle") until sync has pulled it, and says what is in the way. */
 export function PendingPullState({ subject }) {
   const navigation = useNavigation();
-  const { isOffline, isSessionExpired, localError } = useSyncStatus();
+  const { isOffline, isSessionExpired, blockingError } = useSyncStatus();
 
-  if (!isOffline && !isSessionExpired && !localError) return <SkeletonRows />;
+  if (!isOffline && !isSessionExpired && !blockingError) return <SkeletonRows />;
   return (
     <EmptyState
       isCompact

@@ -12,10 +12,10 @@ const OFFLINE_MESSAGE = 'This phone needs a connection once, to fetch your accou
 /** Shown after sign-in, until the server has said whether the user has a profile. */
 export function AccountLoadingScreen() {
   const { sync } = useAccount();
-  const { isOffline, localError } = useSyncStatus();
+  const { isOffline, blockingError } = useSyncStatus();
   const confirmSignOut = useSignOut();
 
-  if (!isOffline && !localError) {
+  if (!isOffline && !blockingError) {
     return (
       <ScrollScreen>
         <EmptyState title="Opening your library…" accent="library…" />
@@ -26,7 +26,7 @@ export function AccountLoadingScreen() {
     <ScrollScreen footer={<Button label="Sign out" variant="text" onPress={confirmSignOut} />}>
       <ErrorState
         title="Can’t open your library yet."
-        message={localError ? describeError(localError) : OFFLINE_MESSAGE}
+        message={blockingError ? describeError(blockingError) : OFFLINE_MESSAGE}
         onRetry={sync.syncNow}
       />
     </ScrollScreen>

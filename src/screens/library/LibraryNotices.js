@@ -18,7 +18,7 @@ import { SPACING } from '../../theme/metrics';
 export function LibraryNotices() {
   const navigation = useNavigation();
   const status = useSyncStatus();
-  const isPaused = status.isSessionExpired || Boolean(status.localError);
+  const isPaused = status.isSessionExpired || Boolean(status.blockingError);
 
   function openSyncStatus() {
     navigation.navigate('SyncStatus');
@@ -36,11 +36,11 @@ export function LibraryNotices() {
           style={styles.notice}
         />
       )}
-      {status.localError && (
+      {status.blockingError && (
         <Banner
           tone="warning"
           title="Sync is paused"
-          message={describeError(status.localError)}
+          message={describeError(status.blockingError)}
           style={styles.notice}
         />
       )}

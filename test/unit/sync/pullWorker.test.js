@@ -63,6 +63,26 @@ describe('pull', () => {
     expect(fetchedRows).toEqual([]);
   });
 
+  test.each(['refused', 'rateLimited'])('pauses sync while it is %s', async (code) => {
+    const phone = await createMemoryPhone();
+    interceptMethod(phone, 'fetchRows', () => Promise.reject(new BackendError(code)));
+
+    await phone.account.sync.syncNow();
+
+    expect(phone.account.sync.store.getState().blockingError).toMatchObject({ code });
+  });
+
+  test('ends the pause when it succeeds again', async () => {
+    const phone = await createMemoryPhone();
+    interceptMethod(phone, 'fetchRows', () => Promise.reject(new BackendError('rateLimited')));
+    await phone.account.sync.syncNow();
+
+    interceptMethod(phone, 'fetchRows', ({ sendRequest }) => sendRequest());
+    await advanceUntilSettled();
+
+    expect(phone.account.sync.store.getState().blockingError).toBeNull();
+  });
+
   test.each([
     ['fails', () => Promise.reject(new BackendError('unreachable'))],
     ['returns nothing', async () => []],

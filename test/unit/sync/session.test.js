@@ -1,5 +1,10 @@
 import { BackendError } from '../../../src/domain/errors';
-import { advanceUntilSettled, createMemoryPhone, saveSyncedItem } from '../../support/memoryPhones';
+import {
+  advanceUntilSettled,
+  createMemoryPhone,
+  interceptMethod,
+  saveSyncedItem,
+} from '../../support/memoryPhones';
 
 jest.useFakeTimers();
 
@@ -14,6 +19,11 @@ async function expectErasedPhone({ account, device }) {
   expect(account).toBeNull();
   expect(await device.sessionStorage.readSession()).toBeNull();
   expect([...device.storage.valuesByKey.keys(), ...device.photos.bytesByPath.keys()]).toEqual([]);
+}
+
+function signInAs(phone, userId) {
+  phone.link.backend.signInWithCode = async () => userId;
+  return phone.runtime.session.signIn({ email: phone.user.email, code: '123456' });
 }
 
 describe('sign-out', () => {
@@ -36,9 +46,54 @@ describe('sign-out', () => {
 
     await expectErasedPhone(phone);
   });
+
+  test('that failed does not erase the saves of the next session at a later start', async () => {
+    const phone = await createMemoryPhone();
+    jest.spyOn(phone.device.storage, 'multiRemove').mockRejectedValueOnce(new Error('I/O error'));
+    await expect(phone.runtime.session.signOut()).rejects.toThrow('I/O error');
+    await signInAs(phone, 'ana');
+    const item = await saveSyncedItem(phone, { kind: 'film', title: 'Heat' });
+
+    await phone.restartApp();
+
+    expect(phone.account?.database.getTables().items.has(item.id)).toBe(true);
+  });
+});
+
+describe('signing in with the address of a deleted account', () => {
+  test('erases the rows and photos of that account', async () => {
+    const phone = await createPhoneWithPhoto();
+    const [{ localImagePath }] = phone.getTables().items.values();
+
+    await signInAs(phone, 'successor');
+
+    expect(await phone.device.storage.getAllKeys()).toEqual([]);
+    expect(phone.device.photos.bytesByPath.has(localImagePath)).toBe(false);
+  });
+
+  test('keeps the photo of a waiting share', async () => {
+    const phone = await createPhoneWithPhoto();
+    await phone.device.shares.receiveShare({ imageUris: ['file:///cache/shared.heic'] });
+
+    await signInAs(phone, 'successor');
+
+    const [draft] = phone.runtime.deviceDatabase.getTables().drafts.values();
+    expect(phone.device.photos.bytesByPath.has(draft.photos[0].path)).toBe(true);
+  });
 });
 
 describe('account deletion', () => {
+  test('is not inferred from a refused profile without a deletion marker', async () => {
+    const phone = await createPhoneWithPhoto();
+    interceptMethod(phone, 'fetchRow', ({ args, sendRequest }) =>
+      args[0] === 'users' ? Promise.reject(new BackendError('refused')) : sendRequest(),
+    );
+
+    await phone.account.sync.syncNow();
+
+    expect(phone.getTables().items.size).toBe(1);
+  });
+
   test('keeps everything when the server is unreachable', async () => {
     const phone = await createPhoneWithPhoto();
     phone.link.backend.deleteAccount = jest
