@@ -16,6 +16,7 @@ const NARROW_VIEWPORT = { width: 320, height: 693 };
 const MEDIA_URL_GLOB = `http://${LOOPBACK_HOST}:${PORTS.functions}/**/getMedia*`;
 const ACTION_TIMEOUT_MS = 30_000;
 const PAGE_ERROR_MAX_LENGTH = 600;
+const ERROR_BOUNDARY_MESSAGE = 'Your saves are still on this phone.';
 const EMPTY_METADATA = {
   kind: null,
   title: null,
@@ -92,6 +93,13 @@ async function captureVariants(page, { name, isNarrowToo }) {
   }
 }
 
+async function assertNoErrors(page, pageErrors) {
+  if ((await page.getByText(ERROR_BOUNDARY_MESSAGE, { exact: true }).count()) > 0) {
+    throw new Error('The page shows the ErrorBoundary fallback.');
+  }
+  if (pageErrors.size > 0) throw new Error(`The page logged ${pageErrors.size} error(s).`);
+}
+
 /** Captures `scene` in a browser context of its own. A failure is returned as `error`. */
 export async function captureScene({ browser, handleMediaRoute }, scene) {
   const failurePath = getOutputPath(`${scene.name}-FAILED`);
@@ -102,6 +110,7 @@ export async function captureScene({ browser, handleMediaRoute }, scene) {
     await page.route(MEDIA_URL_GLOB, handleMediaRoute);
     await prepareScene(page, scene);
     await captureVariants(page, scene);
+    await assertNoErrors(page, pageErrors);
     return { error: null, pageErrors };
   } catch (error) {
     await page.screenshot({ path: failurePath }).catch(({ message }) => pageErrors.add(message));

@@ -2,6 +2,8 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
 
+import pLimit from 'p-limit';
+
 import { captureScene } from './captureScene.mjs';
 import { loadScenes } from './loadScenes.mjs';
 import { createMediaHandler } from './mediaCache.mjs';
@@ -11,6 +13,8 @@ import { checkPortsAreFree, runScript, SetupError } from '../backend/prerequisit
 import { LOOPBACK_HOST, PORTS } from '../backend/settings.js';
 import { findChromium, launchChromium, MISSING_CHROMIUM_MESSAGE } from '../chromium.js';
 import { seedAccounts } from '../seed/seed.mjs';
+
+const SCENE_CONCURRENCY = 3;
 
 async function isBackendRunning() {
   const socket = connect(PORTS.hub, LOOPBACK_HOST);
@@ -27,7 +31,8 @@ async function isBackendRunning() {
 
 function printResult(scene, { error, pageErrors }) {
   console.log(`${error ? 'FAIL' : 'ok  '} ${scene.name}`);
-  for (const message of error ? [error.message, ...pageErrors] : pageErrors) {
+  if (!error) return;
+  for (const message of [error.message, ...pageErrors]) {
     console.log(message.replace(/^/gm, '     '));
   }
 }
@@ -38,11 +43,11 @@ async function captureScenes(scenes) {
   const previewServer = await servePreview();
   const handleMediaRoute = createMediaHandler();
   try {
-    for (const scene of scenes) {
+    await pLimit(SCENE_CONCURRENCY).map(scenes, async (scene) => {
       const result = await captureScene({ browser, handleMediaRoute }, scene);
       printResult(scene, result);
       if (result.error) process.exitCode = 1;
-    }
+    });
   } finally {
     await browser.close();
     previewServer.close();
