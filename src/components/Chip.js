@@ -19,7 +19,9 @@ export function Chip({ label, role = 'button', isSelected = false, ...touchableP
       {...selectionProps}
       {...touchableProps}
     >
-      <View style={[styles.pill, isSelected && styles.selected]}>
+      <View
+        style={[styles.pill, role === 'checkbox' && styles.checkbox, isSelected && styles.selected]}
+      >
         <AppText variant="label" tone={tone} numberOfLines={1}>
           {label}
         </AppText>
@@ -42,6 +44,7 @@ function createStyles({ colors, radii, sizes, spacing }) {
       paddingHorizontal: spacing.md,
       paddingVertical: spacing.xs,
     },
+    checkbox: { borderColor: colors.textMuted, borderStyle: 'dashed' },
     selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   };
 }

@@ -5,11 +5,14 @@ import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { IconButton } from '../../components/IconButton';
 import { SearchField } from '../../components/SearchField';
+import { DONE_LABELS } from '../../domain/itemText';
 import { hasSearchQuery } from '../../domain/library';
 import { useAction } from '../../hooks/useAction';
 import { usePreference } from '../../hooks/usePreference';
 import { KIND_LABELS } from '../../theme/kinds';
 import { useStyles } from '../../theme/useStyles';
+
+const CHIP_KINDS = [null, ...LIBRARY_KINDS];
 
 /** The search field, the layout button and the chips. `onChange` receives the changed fields. */
 export function LibraryFilters({ filter, onChange }) {
@@ -26,27 +29,37 @@ export function LibraryFilters({ filter, onChange }) {
         />
         {!hasSearchQuery(filter) && <LayoutButton />}
       </View>
-      <ChipRow label="Filters">
-        {[null, ...LIBRARY_KINDS].map((kind) => (
-          <Chip
-            key={kind}
-            role="radio"
-            label={kind ? KIND_LABELS[kind] : 'All'}
-            isSelected={kind === filter.kind}
-            onPress={() => onChange({ kind })}
-          />
-        ))}
-        <View style={styles.separator} />
-        <Chip
-          role="checkbox"
-          label="Not yet"
-          accessibilityHint="Shows only what you haven’t watched, read or listened to"
-          isSelected={filter.isNotDoneOnly}
-          onPress={() => onChange({ isNotDoneOnly: !filter.isNotDoneOnly })}
-        />
-      </ChipRow>
+      <FilterChips filter={filter} onChange={onChange} />
     </View>
   );
+}
+
+function FilterChips({ filter, onChange }) {
+  const doneLabel = DONE_LABELS[filter.kind];
+  // At the end of the row the chip is outside the viewport, so it follows the selected kind.
+  const notDoneIndex = doneLabel ? CHIP_KINDS.indexOf(filter.kind) + 1 : CHIP_KINDS.length;
+  const chips = CHIP_KINDS.map((kind) => (
+    <Chip
+      key={kind}
+      role="radio"
+      label={kind ? KIND_LABELS[kind] : 'All'}
+      isSelected={kind === filter.kind}
+      onPress={() => onChange({ kind })}
+    />
+  ));
+  const notDoneChip = (
+    <Chip
+      key="notDone"
+      role="checkbox"
+      label={doneLabel ? `Not ${doneLabel.toLowerCase()}` : 'Not yet'}
+      accessibilityHint="Shows only what you haven’t watched, read or listened to"
+      isSelected={filter.isNotDoneOnly}
+      onPress={() => onChange({ isNotDoneOnly: !filter.isNotDoneOnly })}
+    />
+  );
+  chips.splice(notDoneIndex, 0, notDoneChip);
+
+  return <ChipRow label="Filters">{chips}</ChipRow>;
 }
 
 function LayoutButton() {
@@ -63,11 +76,10 @@ function LayoutButton() {
   );
 }
 
-function createStyles({ colors, sizes, spacing }) {
+function createStyles({ spacing }) {
   return {
     filters: { gap: 7, paddingHorizontal: spacing.screen },
     searchRow: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
     searchField: { flex: 1 },
-    separator: { backgroundColor: colors.borderStrong, height: spacing.lg, width: sizes.hairline },
   };
 }

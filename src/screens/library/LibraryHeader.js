@@ -7,17 +7,18 @@ import { TabHeader } from '../../components/TabHeader';
 import { formatCount } from '../../domain/formatCount';
 import { useTablesWhileFocused } from '../../hooks/useTablesWhileFocused';
 import { selectLibraryItems } from '../../store/library';
-import { listLiveRows } from '../../store/selectors';
+import { hasPulledOwnRows, listLiveRows } from '../../store/selectors';
 
 const TITLE_PROPS = { title: 'Your library.', accent: 'library.' };
 
 export function SavesHeader() {
   const saveCount = useTablesWhileFocused((tables) => selectLibraryItems(tables).saves.length);
+  const isCountKnown = useTablesWhileFocused((tables) => hasPulledOwnRows(tables, 'items'));
 
   return (
     <TabHeader
       {...TITLE_PROPS}
-      label={formatCount(saveCount, 'save')}
+      label={isCountKnown || saveCount > 0 ? formatCount(saveCount, 'save') : 'Welcome'}
       labelTrailing={<SyncStatusPill />}
     />
   );

@@ -27,11 +27,17 @@ export function LibraryList({ sections, filter, selection }) {
     () => (hasHeadings ? flattenSections(sections, expandedNames) : sections[0].rows),
     [expandedNames, hasHeadings, sections],
   );
+  const firstRow = sections[0].rows[0];
+  const newRowId = isNewLocalRow(firstRow) ? firstRow.id : null;
   useScrollToTop(listRef);
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);
+
+  useEffect(() => {
+    if (newRowId) listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [newRowId]);
 
   function openCollection(collectionId) {
     Keyboard.dismiss();
@@ -79,6 +85,11 @@ export function LibraryList({ sections, filter, selection }) {
       contentContainerStyle={styles.content}
     />
   );
+}
+
+/** A row that arrives from another phone is synced, and must not move the list under the user. */
+function isNewLocalRow({ syncState, baseRow }) {
+  return syncState === 'pending' && !baseRow;
 }
 
 function getEntryKey(entry) {

@@ -1,4 +1,5 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { saveCollection } from '../../../src/store/collections';
 import { saveItems } from '../../../src/store/items';
@@ -54,6 +55,24 @@ describe('Library', () => {
 
     await expectTextToDisappear(app, 'Perfect Days');
     expect(app.getByText('The Summer Book')).toBeOnTheScreen();
+  });
+
+  test('names the "Not yet" chip after the selected kind', async () => {
+    const { app } = await openLibrary([FILM]);
+
+    await app.pressControl('radio', 'Film');
+
+    expect(await app.findByRole('checkbox', { name: 'Not watched' })).toBeOnTheScreen();
+  });
+
+  test('scrolls to the top for a new save', async () => {
+    const { app, phone } = await openLibrary([FILM]);
+    await app.findByText('Perfect Days');
+    ScrollView.prototype.scrollTo.mockClear();
+
+    await act(() => saveItems(phone.account, [BOOK]));
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ x: 0, y: 0, animated: false });
   });
 
   test('leads back to all saves from a kind that has none', async () => {
