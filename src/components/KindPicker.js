@@ -6,20 +6,24 @@ import { ChipRow } from './ChipRow';
 import { ITEM_KINDS } from '../../functions/shared/kinds';
 import { KIND_LABELS } from '../theme/kinds';
 
+/** The visible width of the chip after the selected one, which shows that the row scrolls. */
+const NEXT_CHIP_VISIBLE_WIDTH = 48;
+
 /** One chip per kind. The selected chip scrolls into view, since detection can select any of them. */
 export function KindPicker({ value, onChange }) {
   const rowRef = useRef(null);
   const { width: windowWidth } = useWindowDimensions();
-  const [chipCenters, setChipCenters] = useState({});
-  const selectedCenterX = chipCenters[value];
+  const [chipEnds, setChipEnds] = useState({});
+  const selectedEndX = chipEnds[value];
 
   useEffect(() => {
-    if (selectedCenterX === undefined) return;
-    rowRef.current.scrollTo({ x: Math.max(0, selectedCenterX - windowWidth / 2) });
-  }, [selectedCenterX, windowWidth]);
+    if (selectedEndX === undefined) return;
+    const overflowWidth = selectedEndX + NEXT_CHIP_VISIBLE_WIDTH - windowWidth;
+    rowRef.current.scrollTo({ x: Math.max(0, overflowWidth) });
+  }, [selectedEndX, windowWidth]);
 
-  function storeChipCenter(kind, { x, width }) {
-    setChipCenters((centers) => ({ ...centers, [kind]: x + width / 2 }));
+  function storeChipEnd(kind, { x, width }) {
+    setChipEnds((ends) => ({ ...ends, [kind]: x + width }));
   }
 
   return (
@@ -31,7 +35,7 @@ export function KindPicker({ value, onChange }) {
           label={KIND_LABELS[kind]}
           isSelected={kind === value}
           onPress={() => onChange(kind)}
-          onLayout={(event) => storeChipCenter(kind, event.nativeEvent.layout)}
+          onLayout={(event) => storeChipEnd(kind, event.nativeEvent.layout)}
         />
       ))}
     </ChipRow>

@@ -45,7 +45,7 @@ export function Overlay({ onDismiss, hasChanges = false, exiting = FADE_OUT, chi
 }
 
 /** Draws every mounted Overlay above `children`. Screen readers reach only the top layer. */
-export function OverlayHost({ children }) {
+export function OverlayHost({ onOverlayOpen, children }) {
   const styles = useStyles(createStyles);
   const [layers, setLayers] = useState(() => new Map());
 
@@ -62,20 +62,26 @@ export function OverlayHost({ children }) {
           <DismissOverlaysContext value={dismissOverlays}>{children}</DismissOverlaysContext>
         </View>
         {[...layers].map(([id, layer], index) => (
-          <OverlayLayer key={id} isTopLayer={index === layers.size - 1} {...layer} />
+          <OverlayLayer
+            key={id}
+            isTopLayer={index === layers.size - 1}
+            onOpen={onOverlayOpen}
+            {...layer}
+          />
         ))}
       </View>
     </SetLayersContext>
   );
 }
 
-function OverlayLayer({ isTopLayer, onDismiss, exiting, navigation, route, children }) {
+function OverlayLayer({ isTopLayer, onOpen, onDismiss, exiting, navigation, route, children }) {
   const styles = useStyles(createStyles);
   const openedAtMsRef = useRef(0);
 
   useLayoutEffect(() => {
     openedAtMsRef.current = performance.now();
-  }, []);
+    onOpen();
+  }, [onOpen]);
 
   function handleBackdropPress() {
     // The second press of a double tap on the opening control lands on the backdrop.

@@ -8,13 +8,13 @@ import { ToastContext } from '../hooks/useToast';
 
 /** Hosts sheets, dialogs and toasts. Their content sees only the contexts above this provider. */
 export function OverlayProvider({ children }) {
-  const { toast, showToast, hideToast } = useToastState();
+  const { toast, showToast, hideToast, hideNonErrorToast } = useToastState();
   const { request, requestConfirmation } = useConfirmationState();
 
   return (
     <ToastContext value={showToast}>
       <ConfirmContext value={requestConfirmation}>
-        <OverlayHost>
+        <OverlayHost onOverlayOpen={hideNonErrorToast}>
           {children}
           {request && <ConfirmDialog {...request} />}
         </OverlayHost>
@@ -33,8 +33,14 @@ function useToastState() {
     setToast({ id: lastIdRef.current, options });
   }, []);
   const hideToast = useCallback(() => setToast(null), []);
+  // An earlier toast would cover the bottom controls of a sheet that opens.
+  const hideNonErrorToast = useCallback(
+    () =>
+      setToast((currentToast) => (currentToast?.options.variant === 'error' ? currentToast : null)),
+    [],
+  );
 
-  return { toast, showToast, hideToast };
+  return { toast, showToast, hideToast, hideNonErrorToast };
 }
 
 function useConfirmationState() {

@@ -6,6 +6,7 @@ const COMMON_COLORS = {
   textOnImage: '#F4EFE6',
   textSelection: 'rgba(232, 116, 58, 0.35)',
   imageOverlay: 'rgba(20, 22, 29, 0.6)',
+  surfaceOnImage: 'rgba(20, 22, 29, 0.86)',
   borderOnImage: 'rgba(244, 239, 230, 0.14)',
   backdrop: 'rgba(8, 9, 12, 0.64)',
   shadow: 'rgba(8, 9, 12, 0.28)',

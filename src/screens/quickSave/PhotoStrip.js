@@ -56,7 +56,7 @@ function createStyles({ colors, radii, spacing }) {
     strip: { gap: spacing.sm },
     photo: { height: 72, width: 72 },
     badge: {
-      backgroundColor: colors.imageOverlay,
+      backgroundColor: colors.surfaceOnImage,
       borderRadius: radii.full,
       padding: spacing.xs,
       position: 'absolute',

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SourceField } from './SourceField';
 import { ActionMenu } from '../../components/ActionMenu';
-import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { PillField } from '../../components/PillField';
-import { UserFacingError } from '../../domain/errors';
 import { useAction } from '../../hooks/useAction';
 import { useDevice } from '../../hooks/useRuntime';
 import { useTakePhoto } from '../../hooks/useTakePhoto';
@@ -15,15 +13,10 @@ const MAX_PICKED_PHOTO_COUNT = 10;
 
 /** Where a save comes from: a link or text, photos, or the current location. */
 export function SourceRow({ text, onChangeText, onAddPhotos, location, hasPosition }) {
-  const { clipboard, photos } = useDevice();
+  const { photos } = useDevice();
   const takePhoto = useTakePhoto();
   const [isPhotoMenuOpen, setIsPhotoMenuOpen] = useState(false);
 
-  const [pasteText] = useAction(async () => {
-    const pastedText = await clipboard.readText();
-    if (!pastedText) throw new UserFacingError('There’s nothing to paste. Copy a link first.');
-    onChangeText(pastedText);
-  });
   const [addPickedPhotos, isPicking] = useAction(async () =>
     onAddPhotos(await photos.pickFromLibrary({ maxCount: MAX_PICKED_PHOTO_COUNT })),
   );
@@ -34,28 +27,7 @@ export function SourceRow({ text, onChangeText, onAddPhotos, location, hasPositi
 
   return (
     <View style={styles.row}>
-      <PillField
-        isInset
-        label="Link or text"
-        placeholder="Link or text"
-        icon={text ? 'link-outline' : undefined}
-        value={text}
-        onChangeText={onChangeText}
-        autoCorrect={false}
-        enterKeyHint="done"
-        trailing={
-          !text && (
-            <Button
-              label="Paste"
-              variant="label"
-              size="small"
-              onPress={pasteText}
-              style={styles.pasteButton}
-            />
-          )
-        }
-        style={styles.field}
-      />
+      <SourceField text={text} onChangeText={onChangeText} />
       <IconButton
         icon="image-outline"
         label="Add photos"
@@ -84,6 +56,4 @@ export function SourceRow({ text, onChangeText, onAddPhotos, location, hasPositi
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
-  field: { flex: 1 },
-  pasteButton: { marginRight: SPACING.md },
 });

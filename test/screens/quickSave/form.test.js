@@ -19,6 +19,27 @@ describe('text and links', () => {
     ]);
   });
 
+  test('shows the link of a pasted message without its scheme', async () => {
+    const { app } = await openQuickSave();
+
+    await app.enterText('Link or text', `Watch this ${FILM_URL}`);
+
+    const link = await app.findByText('letterboxd.com/film/heat', { includeHiddenElements: true });
+    expect(link).toBeOnTheScreen();
+  });
+
+  test('hides the toast of the previous save when it opens again', async () => {
+    const { app } = await openQuickSave();
+    await app.enterText('Link or text', FILM_URL);
+    await app.pressButton('Save');
+    await app.findByText('Saved to your library');
+
+    await app.pressButton('Quick save');
+
+    await app.findByLabelText('Link or text');
+    expect(app.queryByText('Saved to your library')).toBeNull();
+  });
+
   test('asks for a title when the form is empty', async () => {
     const { app } = await openQuickSave();
 
