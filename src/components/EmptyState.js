@@ -52,7 +52,7 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center' },
   regular: { flexGrow: 1, gap: 26, paddingBottom: 104, paddingTop: SPACING.xl },
-  compact: { gap: SPACING.md, paddingVertical: SPACING.xl },
+  compact: { gap: SPACING.lg, paddingVertical: SPACING.xl },
   texts: { gap: SPACING.sm, maxWidth: 320, width: '100%' },
-  compactTexts: { gap: SPACING.xxs },
+  compactTexts: { gap: SPACING.xs },
 });

@@ -39,7 +39,7 @@ export function HeroTopBar({ title, actions = [], isHeroHidden, hasImage = true,
   );
 }
 
-function createStyles({ colors }) {
+function createStyles({ colors, sizes }) {
   return {
     container: {
       left: 0,
@@ -49,7 +49,11 @@ function createStyles({ colors }) {
       top: 0,
       zIndex: 1,
     },
-    opaque: { backgroundColor: colors.background, pointerEvents: 'auto' },
+    opaque: {
+      backgroundColor: colors.background,
+      boxShadow: `0 ${sizes.hairline}px 0 ${colors.border}`,
+      pointerEvents: 'auto',
+    },
     bar: { position: 'relative', top: 0 },
   };
 }

@@ -66,7 +66,7 @@ function createStyles({ colors, radii, sizes }) {
     accent: { backgroundColor: colors.accent },
     overImage: {
       ...outline,
-      backgroundColor: colors.imageOverlay,
+      backgroundColor: colors.surfaceOnImage,
       borderColor: colors.borderOnImage,
     },
     unreadDot: { position: 'absolute', right: -1, top: -1 },

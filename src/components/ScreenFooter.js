@@ -22,6 +22,8 @@ function createStyles({ colors, spacing }) {
   return {
     footer: {
       backgroundColor: colors.background,
+      // Fades the content that scrolls under the footer.
+      boxShadow: `0 -7px 8px ${colors.background}`,
       gap: spacing.sm,
       paddingHorizontal: spacing.screen,
       paddingTop: spacing.md,

@@ -80,7 +80,7 @@ export function ProfileForm({ header, submitLabel, onSaved, children }) {
         name="handle"
         label="Handle"
         prefix="@"
-        hint="Letters, digits and _"
+        hint="Letters, digits and underscores"
         maxLength={HANDLE_MAX_LENGTH}
         autoCapitalize="none"
         autoComplete="off"

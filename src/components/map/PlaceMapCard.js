@@ -30,8 +30,10 @@ export function PlaceMapCard({ item, isOwn }) {
 
   return (
     <Card isPadded={false}>
+      <AddressRow item={item} />
       {hasPin(item) && (
         <View>
+          <Divider />
           <PlaceMapPreview place={item} onPress={showOnMap} />
           {isOwn && (
             <IconButton
@@ -42,10 +44,8 @@ export function PlaceMapCard({ item, isOwn }) {
               style={styles.moveButton}
             />
           )}
-          <Divider />
         </View>
       )}
-      <AddressRow item={item} />
       {isOwn && !hasPin(item) && <PinActions item={item} onDropPin={openPinEditor} />}
     </Card>
   );

@@ -11,7 +11,7 @@ import { hasPulledFollowees, selectFolloweeIds } from '../../store/relations';
 const NO_FOLLOWS_TEXTS = {
   title: 'Follow people whose taste you trust.',
   accent: 'trust.',
-  message: 'What they save, collect and write shows up here. No likes, no counts, and it ends.',
+  message: 'What they save, collect and write shows up here. No likes and no endless feed.',
 };
 
 const NO_ACTIVITY_TEXTS = {

@@ -77,7 +77,7 @@ function useMenuActions(collectionId) {
     {
       label: 'Edit collection',
       subtitle: 'Title, description and who can see it',
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       onPress: () => navigation.navigate('EditCollection', { collectionId }),
     },
     {

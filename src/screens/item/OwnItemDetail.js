@@ -4,17 +4,15 @@ import { useShallow } from 'zustand/react/shallow';
 import { ItemActions } from './ItemActions';
 import { ItemLayout } from './ItemLayout';
 import { FailedItemNotice, PendingItemNotice } from './ItemSyncNotice';
+import { OpenButtons } from './OpenButtons';
 import { SourceLinkRow } from './SourceLinkRow';
-import { useOpenLink } from './useOpenLink';
 import { isPlaceKind } from '../../../functions/shared/kinds';
-import { Button } from '../../components/Button';
 import { PrivacySwitch } from '../../components/items/PrivacySwitch';
 import { useDeleteItems } from '../../components/items/useDeleteItems';
 import { useLinkInspection } from '../../components/items/useLinkInspection';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PlaceMapCard } from '../../components/map/PlaceMapCard';
-import { useOpenInMaps } from '../../components/map/useOpenInMaps';
 import { isFoundByOther } from '../../domain/items';
 import { useAccount, useTables } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
@@ -33,7 +31,7 @@ export function OwnItemDetail({ item }) {
       item={item}
       hasCredit={isFoundByOther(item)}
       menuActions={menuActions}
-      footer={(item.url !== null || isPlace) && <OpenButton item={item} />}
+      footer={(item.url !== null || isPlace) && <OpenButtons item={item} />}
     >
       <ItemActions item={item} />
       {item.syncState === 'failed' && <FailedItemNotice item={item} />}
@@ -59,7 +57,7 @@ function useMenuActions(item) {
   return [
     {
       label: 'Edit',
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       onPress: () => navigation.navigate('EditItem', { itemId: item.id }),
     },
     item.url && { label: 'Copy link', icon: 'copy-outline', onPress: copyLink },
@@ -91,14 +89,4 @@ function ItemProperties({ item }) {
       <PrivacySwitch isPrivate={item.isPrivate} onChange={setPrivacy} />
     </ListGroup>
   );
-}
-
-function OpenButton({ item }) {
-  const openLink = useOpenLink(item.url);
-  const openInMaps = useOpenInMaps(item);
-
-  if (!item.url) {
-    return <Button label="Open in maps" trailingIcon="map-outline" onPress={openInMaps} />;
-  }
-  return <Button label="Open link" trailingIcon="open-outline" onPress={openLink} />;
 }

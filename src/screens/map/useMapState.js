@@ -13,6 +13,8 @@ const INITIAL_STATE = {
   appliedParams: undefined,
 };
 
+const EMPTY_PARAMS = { collectionId: undefined, itemId: undefined, shouldShowAll: undefined };
+
 function mergeState(state, changes) {
   return { ...state, ...changes };
 }
@@ -35,13 +37,13 @@ export function useMapState() {
   const isOwnItem = Boolean(useRow('items', params?.itemId));
   const [state, updateState] = useReducer(mergeState, INITIAL_STATE);
 
-  const hasParams = Boolean(params?.collectionId || params?.itemId);
+  const hasParams = Boolean(params?.collectionId || params?.itemId || params?.shouldShowAll);
   if (hasParams && params !== state.appliedParams) {
     updateState({ ...getStateForParams(params, isOwnItem), appliedParams: params });
   }
 
   useEffect(() => {
-    if (hasParams) navigation.setParams({ collectionId: undefined, itemId: undefined });
+    if (hasParams) navigation.setParams(EMPTY_PARAMS);
   }, [hasParams, navigation]);
 
   return [state, updateState];

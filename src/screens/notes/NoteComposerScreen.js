@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { LinkedItemField } from './LinkedItemField';
+import { NoFollowersNotice } from './NoFollowersNotice';
 import { useNoteForm } from './useNoteForm';
 import { usePendingCondition } from './usePendingCondition';
 import { NOTE_MAX_LENGTH } from '../../../functions/shared/limits';
@@ -87,6 +88,7 @@ export function NoteComposerScreen({ route }) {
         characterCount={form.body.trim().length}
         hasError={Boolean(form.bodyError)}
       />
+      <NoFollowersNotice />
     </FormScreen>
   );
 }

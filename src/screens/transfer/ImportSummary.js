@@ -43,7 +43,7 @@ export function ImportSummary({ plan, importId, actions }) {
         <>
           <Button
             label={hasOnlyPlaces ? 'Open your map' : 'Open your library'}
-            onPress={() => actions.openTab(hasOnlyPlaces ? 'Map' : 'Library')}
+            onPress={hasOnlyPlaces ? actions.openMap : actions.openLibrary}
           />
           <Button
             variant="text"

@@ -83,7 +83,8 @@ export function useTransferFlow() {
       shareArchive,
       closeStage,
       handleRemoval,
-      openTab: (screen) => navigation.popTo('Tabs', { screen }),
+      openLibrary: () => navigation.popTo('Tabs', { screen: 'Library' }),
+      openMap: () => navigation.popTo('Tabs', { screen: 'Map', params: { shouldShowAll: true } }),
     },
   };
 }

@@ -64,3 +64,11 @@ test('shows the place on the Map tab when the small map is pressed', async () =>
   await app.findByLabelText('Selected pin');
   await expectMapCenteredOn(app, PORTO_TOWER);
 });
+
+test('offers the maps app in the footer of a place that also has a link', async () => {
+  const { app, device } = await openItemDetail({ ...TASCA, url: 'https://tasca.example/' });
+
+  await app.pressButton('Open in maps');
+
+  expect(device.system.openedUrls).toEqual([expect.stringContaining('38.712000,-9.141000')]);
+});

@@ -5,6 +5,7 @@ import { NOTE_BODY } from '../../support/conversations';
 import { FILM, openItemDetail, openLibrary } from '../../support/library';
 import { listRows } from '../../support/localRows';
 import { openComposer } from '../../support/noteScreens';
+import { createSignedInPhone } from '../../support/phones';
 import { renderApp } from '../../support/renderApp';
 
 const QUEUED_MESSAGE = 'Your note goes out when you’re online';
@@ -26,6 +27,14 @@ async function waitForNotes(app, phone) {
   await app.findByText(QUEUED_MESSAGE);
   return listRows(phone.account, 'notes');
 }
+
+test('says that a note reaches nobody while the user has no followers', async () => {
+  const app = renderApp(await createSignedInPhone());
+
+  await openComposer(app);
+
+  expect(await app.findByText('Nobody follows you yet')).toBeOnTheScreen();
+});
 
 describe('publishing', () => {
   test('queues the note with its linked item', async () => {
