@@ -67,11 +67,12 @@ export function App({ runtime }) {
           <KeyboardProvider>
             <PreferredThemeProvider>
               <ThemedStatusBar />
-              <ErrorBoundary>
-                <StartupGate>
+              <StartupGate>
+                {/* Inside the gate, which must stay mounted to hide the splash screen. */}
+                <ErrorBoundary>
                   <RootNavigator />
-                </StartupGate>
-              </ErrorBoundary>
+                </ErrorBoundary>
+              </StartupGate>
             </PreferredThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
