@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
+import { scheduleOnRN } from 'react-native-worklets';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { ItemGoneScreen } from './ItemGoneScreen';
@@ -45,8 +46,14 @@ function ZoomableImage({ uri, label }) {
   const [aspectRatio, setAspectRatio] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
 
+  function closeUnzoomedViewer() {
+    if (zoomRef.current?.getState().scale === 1) goBack();
+  }
+
+  // The library calls `onSwipe` on the UI thread, where a plain function throws.
   function handleSwipe(direction) {
-    if (direction === 'down' && zoomRef.current.getState().scale === 1) goBack();
+    'worklet';
+    if (direction === 'down') scheduleOnRN(closeUnzoomedViewer);
   }
 
   if (hasFailed) {
