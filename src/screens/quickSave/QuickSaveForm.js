@@ -34,6 +34,7 @@ export function QuickSaveForm({ onOpenItem, ...formOptions }) {
   const {
     form,
     values,
+    imageUrl,
     collections,
     errors,
     updateForm,
@@ -97,6 +98,7 @@ export function QuickSaveForm({ onOpenItem, ...formOptions }) {
         )}
         <TitleRow
           values={values}
+          imageUrl={imageUrl}
           photo={firstPhoto}
           error={errors.title}
           onChangeTitle={(title) => updateForm({ title })}

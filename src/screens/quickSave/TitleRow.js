@@ -5,7 +5,7 @@ import { TITLE_MAX_LENGTH } from '../../../functions/shared/limits';
 import { TextField } from '../../components/TextField';
 import { Thumbnail } from '../../components/Thumbnail';
 
-export function TitleRow({ values, photo, error, onChangeTitle, onRemovePhoto }) {
+export function TitleRow({ values, imageUrl, photo, error, onChangeTitle, onRemovePhoto }) {
   const { kind, url, title, fallbackTitle, isKindCustom } = values;
   const isKindDetected = !isKindCustom && (kind !== 'link' || url !== null);
 
@@ -19,7 +19,7 @@ export function TitleRow({ values, photo, error, onChangeTitle, onRemovePhoto })
           style={styles.thumbnail}
         />
       ) : (
-        <Thumbnail kind={kind} size={null} style={styles.thumbnail} />
+        <Thumbnail kind={kind} imageUri={imageUrl} size={null} style={styles.thumbnail} />
       )}
       <TextField
         aria-label="Title"

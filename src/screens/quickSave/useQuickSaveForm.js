@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import * as v from 'valibot';
 
+import { useLinkPreview } from './useLinkPreview';
 import { commentSchema, titleSchema } from '../../../functions/shared/schemas';
 import { useConfirmSharing } from '../../components/collections/useConfirmSharing';
 import { EMPTY_FORM, listItemFields, resolveForm } from '../../domain/quickSave';
@@ -28,7 +29,10 @@ export function useQuickSaveForm({ draft, onClose, onSaved }) {
   const storedPhotosRef = useRef(form.photos);
 
   const collections = form.collectionIds.map((id) => collectionTable.get(id)).filter(isLiveRow);
-  const values = resolveForm(form, collections);
+  const detectedValues = resolveForm(form, collections);
+  const { kind, title, imageUrl } = useLinkPreview(detectedValues);
+  // A position makes the save a place, whatever its page is.
+  const values = { ...detectedValues, title, kind: form.position ? detectedValues.kind : kind };
   const titleError = findErrorMessage(titleSchema, values.title.trim() || values.fallbackTitle);
   const commentError = findErrorMessage(commentSchema, values.comment);
 
@@ -46,15 +50,18 @@ export function useQuickSaveForm({ draft, onClose, onSaved }) {
     }));
   }
 
-  async function closeForm(keptPhotos) {
-    await onClose();
-    await deletePhotos(
-      account.device,
-      storedPhotosRef.current.filter((photo) => !keptPhotos.includes(photo)),
-    );
+  /** A save that failed may still have stored some of its items. */
+  function isUnusedPhoto({ id, path }) {
+    const { items } = account.database.getTables();
+    return [id, form.id].every((itemId) => items.get(itemId)?.localImagePath !== path);
   }
 
-  const [discardForm] = useAction(() => closeForm([]));
+  async function closeForm() {
+    await onClose();
+    await deletePhotos(account.device, storedPhotosRef.current.filter(isUnusedPhoto));
+  }
+
+  const [discardForm] = useAction(closeForm);
 
   const [submitForm, isSaving] = useAction(async () => {
     setHasSubmitted(true);
@@ -66,12 +73,13 @@ export function useQuickSaveForm({ draft, onClose, onSaved }) {
 
     const fieldsList = listItemFields(form, { ...values, isPrivate });
     onSaved(await saveItems(account, fieldsList, { collectionIds: form.collectionIds }));
-    await closeForm(form.photos);
+    await closeForm();
   });
 
   return {
     form,
     values,
+    imageUrl,
     collections,
     errors: { title: hasSubmitted || values.title ? titleError : undefined, comment: commentError },
     updateForm,
