@@ -1,0 +1,24 @@
+import { screen } from '@testing-library/react-native';
+
+import { AppList } from '../../../src/components/AppList';
+import { AppText } from '../../../src/components/AppText';
+import { Screen } from '../../../src/components/Screen';
+import { renderComponent } from '../../support/renderComponent';
+
+function getHostParent({ parent }) {
+  return typeof parent.type === 'string' ? parent : getHostParent(parent);
+}
+
+// Jest has no layout, so this checks the structure that gives the list an offset of 0.
+test('a list does not share its native parent with the content above it', async () => {
+  await renderComponent(
+    <Screen>
+      <AppText>Header</AppText>
+      <AppList aria-label="Rows" data={[]} renderItem={() => null} />
+    </Screen>,
+  );
+
+  const listRoot = getHostParent(screen.getByLabelText('Rows'));
+
+  expect(getHostParent(listRoot)).not.toContainElement(screen.getByText('Header'));
+});
