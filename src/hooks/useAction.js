@@ -1,15 +1,14 @@
 import { useRef, useState } from 'react';
 
 import { useStableCallback } from './useStableCallback';
-import { useToast } from './useToast';
-import { describeError } from '../domain/errors';
+import { useErrorToast } from './useToast';
 
 /**
  * Returns `[runAction, isRunning]`. `runAction` ignores calls while `action` is running, and resolves
  * to its result. If `action` throws, it shows the error in a toast and resolves to undefined.
  */
 export function useAction(action) {
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [isRunning, setIsRunning] = useState(false);
   // The second press of a double tap can arrive before the state has been rendered.
   const isRunningRef = useRef(false);
@@ -21,7 +20,7 @@ export function useAction(action) {
     try {
       return await action(...args);
     } catch (error) {
-      showToast({ message: describeError(error), variant: 'error' });
+      showError(error);
       return undefined;
     } finally {
       isRunningRef.current = false;

@@ -1,4 +1,6 @@
-import { createContext, useContext } from 'react';
+import { createContext, useCallback, useContext } from 'react';
+
+import { describeError } from '../domain/errors';
 
 export const ToastContext = createContext(null);
 
@@ -8,4 +10,13 @@ export const ToastContext = createContext(null);
  */
 export function useToast() {
   return useContext(ToastContext);
+}
+
+/** Returns `showError(error)`, which shows the sentence that describeError gives. */
+export function useErrorToast() {
+  const showToast = useToast();
+  return useCallback(
+    (error) => showToast({ message: describeError(error), variant: 'error' }),
+    [showToast],
+  );
 }

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
-import { describeError } from '../../domain/errors';
 import { useAccount } from '../../hooks/useAccount';
-import { useToast } from '../../hooks/useToast';
+import { useErrorToast } from '../../hooks/useToast';
 import { selectValue, writeValue } from '../../store/values';
 
 const WRITE_DELAY_MS = 400;
@@ -15,14 +14,14 @@ const DEBOUNCE_OPTIONS = { maxWait: 3000, flushOnExit: true };
  */
 export function useStoredDraft(key) {
   const { database, device } = useAccount();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [initialDraft] = useState(() => selectValue(database.getTables(), key));
 
   async function writeDraft(draft) {
     try {
       await writeValue(database, key, draft);
     } catch (error) {
-      showToast({ message: describeError(error), variant: 'error' });
+      showError(error);
     }
   }
   const storeDraft = useDebouncedCallback(writeDraft, WRITE_DELAY_MS, DEBOUNCE_OPTIONS);

@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 
-import { describeError } from '../../domain/errors';
 import { getReplyNotificationId } from '../../domain/notifications';
 import { useAccount, useTables } from '../../hooks/useAccount';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import { useToast } from '../../hooks/useToast';
+import { useErrorToast } from '../../hooks/useToast';
 import { markConversationsRead, selectConversationSummaries } from '../../store/conversations';
 
 async function markThreadRead(account, conversationId) {
@@ -15,7 +14,7 @@ async function markThreadRead(account, conversationId) {
 /** While the screen is visible, keeps the thread live and marks each reply as read. */
 export function useVisibleThread(conversationId) {
   const account = useAccount();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const isVisible = useIsScreenVisible();
   const unreadReplyId = useTables(
     (tables) =>
@@ -31,8 +30,6 @@ export function useVisibleThread(conversationId) {
 
   useEffect(() => {
     if (!isVisible || !unreadReplyId) return;
-    markThreadRead(account, conversationId).catch((error) =>
-      showToast({ message: describeError(error), variant: 'error' }),
-    );
-  }, [account, conversationId, isVisible, showToast, unreadReplyId]);
+    markThreadRead(account, conversationId).catch(showError);
+  }, [account, conversationId, isVisible, showError, unreadReplyId]);
 }

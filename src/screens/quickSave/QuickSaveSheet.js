@@ -5,10 +5,9 @@ import { useStore } from 'zustand';
 import { QuickSaveForm } from './QuickSaveForm';
 import { useRecoveredDraft } from './useRecoveredDraft';
 import { isPlaceKind } from '../../../functions/shared/kinds';
-import { describeError } from '../../domain/errors';
 import { useTables } from '../../hooks/useAccount';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useToast } from '../../hooks/useToast';
+import { useErrorToast, useToast } from '../../hooks/useToast';
 import { deleteDraft } from '../../store/drafts';
 import { listLiveRows } from '../../store/selectors';
 
@@ -24,13 +23,13 @@ function useNextDraft() {
 function useShareErrorToast() {
   const { store } = useRuntime();
   const shareError = useStore(store, (state) => state.shareError);
-  const showToast = useToast();
+  const showError = useErrorToast();
 
   useEffect(() => {
     if (!shareError) return;
-    showToast({ message: describeError(shareError), variant: 'error' });
+    showError(shareError);
     store.setState({ shareError: null });
-  }, [shareError, showToast, store]);
+  }, [shareError, showError, store]);
 }
 
 /** Quick save: empty while `isOpen`, and filled in whenever a share is waiting. */
