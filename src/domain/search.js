@@ -6,6 +6,8 @@ const TITLE_TERMINATOR = '\f';
 
 // Rows are immutable, so an edit invalidates only the key of the edited row.
 const searchKeysByRow = new WeakMap();
+// A look-up per row takes longer than the search itself, so each list also keeps its keys.
+const searchKeysByList = new WeakMap();
 
 function createSearchKey({ title, comment, description, address, url }) {
   // The regular expressions of parseWebUrl are too slow to run on every row.
@@ -19,6 +21,14 @@ function cacheSearchKey(row) {
   const searchKey = createSearchKey(row);
   searchKeysByRow.set(row, searchKey);
   return searchKey;
+}
+
+function listSearchKeys(rows) {
+  if (!searchKeysByList.has(rows)) {
+    const searchKeys = rows.map((row) => searchKeysByRow.get(row) ?? cacheSearchKey(row));
+    searchKeysByList.set(rows, searchKeys);
+  }
+  return searchKeysByList.get(rows);
 }
 
 /** Returns the greatest index at which one of `words` first occurs, or -1 if any is missing. */
@@ -46,12 +56,13 @@ export function searchRows(rows, query) {
 
   const titleMatches = [];
   const otherMatches = [];
-  for (const row of rows) {
-    const searchKey = searchKeysByRow.get(row) ?? cacheSearchKey(row);
+  const searchKeys = listSearchKeys(rows);
+  for (let index = 0; index < rows.length; index += 1) {
+    const searchKey = searchKeys[index];
     const lastWordIndex = findLastWordIndex(searchKey, words);
     if (lastWordIndex === -1) continue;
-    if (lastWordIndex < searchKey.indexOf(TITLE_TERMINATOR)) titleMatches.push(row);
-    else otherMatches.push(row);
+    if (lastWordIndex < searchKey.indexOf(TITLE_TERMINATOR)) titleMatches.push(rows[index]);
+    else otherMatches.push(rows[index]);
   }
   return titleMatches.concat(otherMatches);
 }
