@@ -1,4 +1,5 @@
-import { createSyncTask, keepListening } from './syncTask';
+import { keepListening } from './listeners';
+import { createSyncTask } from './syncTask';
 import { isRefusal } from '../domain/errors';
 import { putPulledRows } from '../store/remoteRows';
 

@@ -1,4 +1,5 @@
-import { createSyncTask, keepListening } from './syncTask';
+import { listenToQuery } from './listeners';
+import { createSyncTask } from './syncTask';
 import { putPulledRows } from '../store/remoteRows';
 
 export const PULL_PAGE_SIZE = 500;
@@ -101,8 +102,6 @@ export function createPullWorker(context, tableName) {
     requestRun,
     // The listener reads one row and only signals a change, so its cost does not grow with the library.
     startListening: () =>
-      keepListening(context, (onError) =>
-        backend.watchRows('latestOwnRow', { tableName, userId }, handleRemoteChange, onError),
-      ),
+      listenToQuery(context, 'latestOwnRow', { tableName, userId }, handleRemoteChange),
   };
 }

@@ -60,22 +60,3 @@ export function createSyncTask({ connection, scheduler }, runTask, { isEssential
 
   return requestRun;
 }
-
-/**
- * Calls `startListener(onError)`, and again with backoff whenever that listener fails, because
- * Firestore ends a listener at its first error. Returns a function that stops it.
- */
-export function keepListening({ scheduler }, startListener) {
-  let failureCount = 0;
-  let stopListener;
-
-  function restartListener() {
-    stopListener = startListener(() => {
-      failureCount += 1;
-      stopListener = scheduler.scheduleCall(restartListener, getBackoffMs(failureCount));
-    });
-  }
-
-  restartListener();
-  return () => stopListener();
-}

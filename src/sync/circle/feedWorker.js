@@ -5,7 +5,8 @@ import { CIRCLE_PAGE_SIZE } from '../../../functions/shared/limits';
 import { getFeedStartTime, isOlderFeedRow } from '../../domain/feed';
 import { FEED_CURSOR_ID } from '../../store/feed';
 import { selectFolloweeIds } from '../../store/relations';
-import { createSyncTask, keepListening } from '../syncTask';
+import { listenToQuery } from '../listeners';
+import { createSyncTask } from '../syncTask';
 import { subscribeToNewFollows } from '../tableChanges';
 
 /** A refresh that retains the loaded pages gives up after this many new rows. */
@@ -13,7 +14,7 @@ const MAX_NEW_ROW_COUNT = 5 * CIRCLE_PAGE_SIZE;
 
 /** Keeps the newest feed rows on the phone, without gaps, together with their documents. */
 export function createFeedWorker(context, { followees, relations }) {
-  const { backend, database, runExclusively, userId } = context;
+  const { database, runExclusively, userId } = context;
   let livePage = null;
   let shouldRetainPages = false;
 
@@ -112,13 +113,6 @@ export function createFeedWorker(context, { followees, relations }) {
     },
 
     startListening: () =>
-      keepListening(context, (onError) =>
-        backend.watchRows(
-          'feedRows',
-          { userId, maxCount: CIRCLE_PAGE_SIZE },
-          handleLivePage,
-          onError,
-        ),
-      ),
+      listenToQuery(context, 'feedRows', { userId, maxCount: CIRCLE_PAGE_SIZE }, handleLivePage),
   };
 }

@@ -1,7 +1,8 @@
 import { listUnusedConversationIds, listUnverifiedConversationIds } from './removedConversations';
 import { putFetchResults } from '../../store/circleRows';
 import { CONVERSATIONS_CURSOR_ID, deleteConversation } from '../../store/conversations';
-import { createSyncTask, keepListening } from '../syncTask';
+import { listenToQuery } from '../listeners';
+import { createSyncTask } from '../syncTask';
 import { subscribeToTables } from '../tableChanges';
 
 export const CONVERSATION_PAGE_SIZE = 30;
@@ -104,13 +105,6 @@ export function createConversationListWorker(context) {
   return {
     requestRun,
     startListening: () =>
-      keepListening(context, (onError) =>
-        backend.watchRows(
-          'conversations',
-          { userId, maxCount: LIVE_PAGE_SIZE },
-          handleLivePage,
-          onError,
-        ),
-      ),
+      listenToQuery(context, 'conversations', { userId, maxCount: LIVE_PAGE_SIZE }, handleLivePage),
   };
 }

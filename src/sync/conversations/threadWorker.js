@@ -6,7 +6,8 @@ import {
 } from './threadPages';
 import { selectConversationSummaries } from '../../store/conversations';
 import { getThreadCursorId } from '../../store/messages';
-import { createSyncTask, keepListening } from '../syncTask';
+import { listenToQuery } from '../listeners';
+import { createSyncTask } from '../syncTask';
 import { subscribeToTables } from '../tableChanges';
 
 /** The most recent threads are pulled before they are opened, so that they open offline. */
@@ -19,7 +20,7 @@ function isThreadStale(tables, conversationId) {
 
 /** Keeps the messages of the recent conversations on the phone, and the visible thread live. */
 export function createThreadWorker(context) {
-  const { backend, database, runExclusively, userId } = context;
+  const { database, runExclusively, userId } = context;
   // `{ conversationId, livePage }` while a thread is on screen.
   let visibleThread = null;
   let canListen = false;
@@ -59,9 +60,7 @@ export function createThreadWorker(context) {
       thread.livePage = page;
       requestLiveUpdate();
     }
-    return keepListening(context, (onError) =>
-      backend.watchRows('messages', query, handleLivePage, onError),
-    );
+    return listenToQuery(context, 'messages', query, handleLivePage);
   }
 
   function restartListener() {
