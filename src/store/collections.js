@@ -1,4 +1,4 @@
-import { deleteRowsWithUndo, restoreDeletedRows } from './undo';
+import { deleteSingleRow } from './undo';
 import {
   addEntries,
   assertCapacity,
@@ -86,15 +86,6 @@ export async function removeFromCollection(account, collectionId, itemIds) {
 }
 
 /** Deletes the collection and keeps its items. Resolves with a function that undoes it. */
-export async function deleteCollection(account, collectionId) {
-  const { database } = account;
-  await database.write((batch) =>
-    deleteRowsWithUndo(account, batch, 'collections', [collectionId]),
-  );
-
-  return function undoDeletion() {
-    return database.write((batch) =>
-      restoreDeletedRows(account, batch, 'collections', [collectionId]),
-    );
-  };
+export function deleteCollection(account, collectionId) {
+  return deleteSingleRow(account, 'collections', collectionId);
 }

@@ -1,5 +1,5 @@
 import { findLiveRow, selectItem } from './selectors';
-import { deleteRowsWithUndo, restoreDeletedRows } from './undo';
+import { deleteSingleRow } from './undo';
 import { putValue } from './values';
 import { noteBodySchema } from '../../functions/shared/schemas';
 import { editItem } from '../domain/items';
@@ -41,11 +41,6 @@ export function publishNote({ database, device, userId }, { body, itemId, should
 }
 
 /** Deletes the note and keeps its conversations. Resolves with a function that undoes it. */
-export async function deleteNote(account, noteId) {
-  const { database } = account;
-  await database.write((batch) => deleteRowsWithUndo(account, batch, 'notes', [noteId]));
-
-  return function undoDeletion() {
-    return database.write((batch) => restoreDeletedRows(account, batch, 'notes', [noteId]));
-  };
+export function deleteNote(account, noteId) {
+  return deleteSingleRow(account, 'notes', noteId);
 }

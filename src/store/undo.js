@@ -20,3 +20,12 @@ export function restoreDeletedRows(account, batch, tableName, rowIds) {
     batch.putRow(tableName, markPending(row, { deletedAt: null }));
   }
 }
+
+/** Deletes one row. Resolves with a function that undoes it. */
+export async function deleteSingleRow(account, tableName, rowId) {
+  const { database } = account;
+  await database.write((batch) => deleteRowsWithUndo(account, batch, tableName, [rowId]));
+  return function undoDeletion() {
+    return database.write((batch) => restoreDeletedRows(account, batch, tableName, [rowId]));
+  };
+}
