@@ -25,12 +25,12 @@ export function createBackendError(status, options) {
   return new BackendError(ERROR_CODES_BY_STATUS[status] ?? 'unreachable', options);
 }
 
-export function toBackendError(error) {
+export function convertToBackendError(error) {
   if (!(error instanceof FirebaseError)) return error;
   const status = TRANSIENT_FIRESTORE_STATUSES.includes(error.code) ? 'unavailable' : error.code;
   return createBackendError(status, { cause: error });
 }
 
 export function throwBackendError(error) {
-  throw toBackendError(error);
+  throw convertToBackendError(error);
 }

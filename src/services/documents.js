@@ -9,7 +9,7 @@ function convertTimestamps(fields) {
 }
 
 /** Returns a document as a row, with its id and with timestamps in ms, or null if it is missing. */
-export function toRow(snapshot) {
+export function convertToRow(snapshot) {
   if (!snapshot.exists()) return null;
   const row = { id: snapshot.id, ...convertTimestamps(snapshot.data()) };
   if (row.lastMessage) row.lastMessage = convertTimestamps(row.lastMessage);
@@ -17,7 +17,7 @@ export function toRow(snapshot) {
 }
 
 /** Inverts `Timestamp.toMillis` exactly. `Timestamp.fromMillis` can be a microsecond early. */
-export function toTimestamp(timeMs) {
+export function convertToTimestamp(timeMs) {
   const microseconds = Math.round(timeMs * 1000);
   return new Timestamp(Math.floor(microseconds / 1e6), (microseconds % 1e6) * 1000);
 }

@@ -10,7 +10,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { toTimestamp } from './documents';
+import { convertToTimestamp } from './documents';
 import { LIBRARY_KINDS, PLACE_KINDS } from '../../functions/shared/kinds';
 import { USER_QUERY_MAX_RESULTS } from '../../functions/shared/limits';
 
@@ -18,11 +18,11 @@ const OWNER_FIELDS = { items: 'ownerId', collections: 'ownerId', notes: 'authorI
 
 function pageByTime(field, direction, { since = 0, afterRow, maxCount }) {
   const constraints = [
-    where(field, '>', toTimestamp(since)),
+    where(field, '>', convertToTimestamp(since)),
     orderBy(field, direction),
     orderBy(documentId(), direction),
   ];
-  if (afterRow) constraints.push(startAfter(toTimestamp(afterRow[field]), afterRow.id));
+  if (afterRow) constraints.push(startAfter(convertToTimestamp(afterRow[field]), afterRow.id));
   if (maxCount) constraints.push(limit(maxCount));
   return constraints;
 }
@@ -61,7 +61,7 @@ const QUERY_DEFINITIONS = {
   usersByHandles: ({ handles, until }) => [
     'users',
     where('handle', 'in', handles),
-    where('serverUpdatedAt', '<=', toTimestamp(until)),
+    where('serverUpdatedAt', '<=', convertToTimestamp(until)),
     limit(USER_QUERY_MAX_RESULTS),
   ],
   feedRows: ({ userId, ...page }) => [
@@ -76,7 +76,7 @@ const QUERY_DEFINITIONS = {
   personLibraryItems: ({ ownerId, until }) => [
     'items',
     ...filterSharedItems(ownerId, LIBRARY_KINDS),
-    where('serverUpdatedAt', '<=', toTimestamp(until)),
+    where('serverUpdatedAt', '<=', convertToTimestamp(until)),
   ],
   personCollections: ({ ownerId, ...page }) => [
     'collections',

@@ -6,8 +6,8 @@ import {
   onSnapshot,
 } from 'firebase/firestore';
 
-import { throwBackendError, toBackendError } from './backendErrors';
-import { toRow } from './documents';
+import { throwBackendError, convertToBackendError } from './backendErrors';
+import { convertToRow } from './documents';
 import { buildQuery } from './queries';
 
 function watchServerSnapshots(source, onServerSnapshot, onError) {
@@ -17,7 +17,7 @@ function watchServerSnapshots(source, onServerSnapshot, onError) {
     (snapshot) => {
       if (!snapshot.metadata.fromCache) onServerSnapshot(snapshot);
     },
-    (error) => onError(toBackendError(error)),
+    (error) => onError(convertToBackendError(error)),
   );
 }
 
@@ -27,13 +27,13 @@ export function createRowReader(firestore) {
     /** Resolves with null when the document does not exist. */
     async fetchRow(collectionPath, id) {
       const reference = doc(firestore, collectionPath, id);
-      return toRow(await getDocFromServer(reference).catch(throwBackendError));
+      return convertToRow(await getDocFromServer(reference).catch(throwBackendError));
     },
 
     async fetchRows(queryName, parameters) {
       const rowQuery = buildQuery(firestore, queryName, parameters);
       const snapshot = await getDocsFromServer(rowQuery).catch(throwBackendError);
-      return snapshot.docs.map(toRow);
+      return snapshot.docs.map(convertToRow);
     },
 
     async countRows(queryName, parameters) {
@@ -44,14 +44,14 @@ export function createRowReader(firestore) {
 
     watchRow(collectionPath, id, onRow, onError) {
       const reference = doc(firestore, collectionPath, id);
-      return watchServerSnapshots(reference, (snapshot) => onRow(toRow(snapshot)), onError);
+      return watchServerSnapshots(reference, (snapshot) => onRow(convertToRow(snapshot)), onError);
     },
 
     watchRows(queryName, parameters, onRows, onError) {
       const rowQuery = buildQuery(firestore, queryName, parameters);
       return watchServerSnapshots(
         rowQuery,
-        (snapshot) => onRows(snapshot.docs.map(toRow)),
+        (snapshot) => onRows(snapshot.docs.map(convertToRow)),
         onError,
       );
     },

@@ -2,13 +2,13 @@ import isEqual from 'fast-deep-equal';
 import { doc, runTransaction, serverTimestamp } from 'firebase/firestore';
 
 import { throwBackendError } from './backendErrors';
-import { toRow } from './documents';
+import { convertToRow } from './documents';
 
 function writeRow(transaction, snapshot, row) {
   const { id, serverCreatedAt, ...fields } = row;
-  const stampedFields = { ...fields, serverUpdatedAt: serverTimestamp() };
-  if (snapshot.exists()) transaction.update(snapshot.ref, stampedFields);
-  else transaction.set(snapshot.ref, { ...stampedFields, serverCreatedAt: serverTimestamp() });
+  const timestampedFields = { ...fields, serverUpdatedAt: serverTimestamp() };
+  if (snapshot.exists()) transaction.update(snapshot.ref, timestampedFields);
+  else transaction.set(snapshot.ref, { ...timestampedFields, serverCreatedAt: serverTimestamp() });
 }
 
 function createIfMissing(transaction, snapshot, fields) {
@@ -38,7 +38,7 @@ export function createRowWriter(firestore) {
       const paths = ids.map((id) => `${collectionPath}/${id}`);
       return readThenWrite(paths, (transaction, snapshots) =>
         snapshots.map((snapshot) => {
-          const remoteRow = toRow(snapshot);
+          const remoteRow = convertToRow(snapshot);
           const nextRow = getNextRow(snapshot.id, remoteRow);
           if (!isEqual(nextRow, remoteRow)) writeRow(transaction, snapshot, nextRow);
           return nextRow;
@@ -82,7 +82,7 @@ export function createRowWriter(firestore) {
     claimHandle({ userId, handle, displayName }) {
       const paths = [`handles/${handle}`, `users/${userId}`];
       return readThenWrite(paths, (transaction, [handleSnapshot, userSnapshot]) => {
-        const profile = toRow(userSnapshot);
+        const profile = convertToRow(userSnapshot);
         if (handleSnapshot.exists()) {
           return handleSnapshot.get('userId') === userId ? profile : null;
         }

@@ -4,7 +4,7 @@ import { putPulledRows } from '../store/remoteRows';
 
 export const PULL_PAGE_SIZE = 500;
 
-/** A server timestamp is a request's start, so a row can commit this much later than its stamp. */
+/** A server timestamp is a request's start, so a row can commit this much later than that time. */
 export const CURSOR_OVERLAP_MS = 10_000;
 
 /**

@@ -43,15 +43,15 @@ export function createMemoryServer() {
     return [...tables[collectionPath].values()];
   }
 
-  /** Commits `rows` with one server timestamp, which `stampOffsetMs` can move into the past. */
-  function commitRows(collectionPath, rows, { stampOffsetMs = 0 } = {}) {
+  /** Commits `rows` with one server timestamp, which `timestampOffsetMs` can move into the past. */
+  function commitRows(collectionPath, rows, { timestampOffsetMs = 0 } = {}) {
     serverTime += 1000;
-    const stamp = serverTime + stampOffsetMs;
+    const timestamp = serverTime + timestampOffsetMs;
     for (const row of rows) {
       tables[collectionPath].set(row.id, {
-        serverCreatedAt: stamp,
+        serverCreatedAt: timestamp,
         ...row,
-        serverUpdatedAt: stamp,
+        serverUpdatedAt: timestamp,
       });
     }
     commitEmitter.emit();

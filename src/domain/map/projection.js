@@ -4,7 +4,7 @@
 
 import { EARTH_RADIUS_METERS, RADIANS_PER_DEGREE, wrapLongitude } from './geodesy';
 
-export const TILE_SIZE_POINTS = 256;
+const TILE_SIZE_POINTS = 256;
 export const MAX_LATITUDE = 85.0511;
 
 export function clampNumber(value, min, max) {

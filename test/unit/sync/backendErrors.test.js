@@ -1,11 +1,11 @@
 import { FirebaseError } from 'firebase/app';
 
-import { createBackendError, toBackendError } from '../../../src/services/backendErrors';
+import { createBackendError, convertToBackendError } from '../../../src/services/backendErrors';
 
 test.each(['aborted', 'already-exists', 'failed-precondition'])(
   'the Firestore status %s is transient',
   (status) => {
-    expect(toBackendError(new FirebaseError(status, 'Contention')).code).toBe('unreachable');
+    expect(convertToBackendError(new FirebaseError(status, 'Contention')).code).toBe('unreachable');
   },
 );
 

@@ -46,7 +46,7 @@ describe('pull', () => {
     await phone.account.sync.syncNow();
 
     phone.server.commitRows('items', [{ id: 'late', ...buildItem('ana') }], {
-      stampOffsetMs: -3000,
+      timestampOffsetMs: -3000,
     });
     await advanceUntilSettled();
 
