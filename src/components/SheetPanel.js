@@ -1,14 +1,13 @@
-import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppBottomSheet } from './AppBottomSheet';
 import { Headline } from './Headline';
 import { IconButton } from './IconButton';
 import { InputFocusContext } from './InputFocusContext';
-import { SheetBackground } from './SheetBackground';
-import { SHEET_GRABBER_HEIGHT, SheetGrabber } from './SheetGrabber';
+import { SHEET_GRABBER_HEIGHT } from './SheetGrabber';
 import { SheetScrollView } from './SheetScrollView';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBottomPadding } from '../hooks/useBottomPadding';
@@ -41,19 +40,12 @@ export function SheetPanel({ title, accent, footer, hasList = false, onRequestCl
   useAnnouncement(title);
 
   return (
-    <BottomSheet
+    <AppBottomSheet
       ref={sheetRef}
       snapPoints={snapPoints}
-      enableDynamicSizing={false}
       enablePanDownToClose
       onClose={handleDragClose}
       animationConfigs={ANIMATION_CONFIG}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetGrabber}
-      // By default the library exposes the whole sheet to screen readers as one slider.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
     >
       <InputFocusContext value={setFocusedInput}>
         <View role="dialog" style={[styles.body, { paddingBottom }]}>
@@ -79,7 +71,7 @@ export function SheetPanel({ title, accent, footer, hasList = false, onRequestCl
           </View>
         </View>
       </InputFocusContext>
-    </BottomSheet>
+    </AppBottomSheet>
   );
 }
 

@@ -15,6 +15,7 @@ import { SPACING } from '../../theme/metrics';
 import { Button } from '../Button';
 import { FormField } from '../FormField';
 import { FormScreen } from '../FormScreen';
+import { getAvatarUri } from '../people/PersonAvatar';
 
 const resolver = standardSchemaResolver(
   v.object({
@@ -26,12 +27,8 @@ const resolver = standardSchemaResolver(
 
 function getDefaultValues(device, profile) {
   if (!profile) return { handle: '', displayName: '', avatarUri: null };
-  const { handle, displayName, avatarUrl, localImagePath } = profile;
-  return {
-    handle,
-    displayName,
-    avatarUri: localImagePath ? device.photos.getUri(localImagePath) : avatarUrl,
-  };
+  const { handle, displayName } = profile;
+  return { handle, displayName, avatarUri: getAvatarUri(device, profile) };
 }
 
 /** The screen that creates the user's profile or edits it. `children` go above the fields. */

@@ -1,4 +1,3 @@
-import BottomSheet from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +7,7 @@ import { NearbyList } from './NearbyList';
 import { HANDLE_HEIGHT, NearbyHeaderContext, NearbySheetHandle } from './NearbySheetHandle';
 import { NoPlaces } from './NoPlaces';
 import { PlaceFilterChips } from './PlaceFilterChips';
-import { SheetBackground } from '../../components/SheetBackground';
+import { AppBottomSheet } from '../../components/AppBottomSheet';
 import { chooseOrigin, sortByDistance, summarizeNearby } from '../../domain/map/nearby';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useDevice } from '../../hooks/useRuntime';
@@ -67,20 +66,14 @@ export function NearbySheet({
 
   return (
     <NearbyHeaderContext value={hasPlaces ? headerProps : null}>
-      <BottomSheet
+      <AppBottomSheet
         ref={sheetRef}
         index={PEEK_INDEX}
         snapPoints={snapPoints}
         animatedPosition={animatedPosition}
         animateOnMount={false}
-        enableDynamicSizing={false}
         onChange={setSheetIndex}
-        backgroundComponent={SheetBackground}
         handleComponent={NearbySheetHandle}
-        // By default the library exposes the whole sheet to screen readers as one slider.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
       >
         <View style={styles.content}>
           {hasPlaces && (
@@ -102,7 +95,7 @@ export function NearbySheet({
             }
           />
         </View>
-      </BottomSheet>
+      </AppBottomSheet>
     </NearbyHeaderContext>
   );
 }
