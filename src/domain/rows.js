@@ -82,7 +82,8 @@ function isNewImport(row) {
 
 /** By `createdAt`, an unfollow would precede an earlier first reply, which needs that follow. */
 function getQueueTime(row) {
-  return row.deletedAt ?? row.createdAt;
+  const isUnfollow = !isLiveRow(row) && 'followeeId' in row;
+  return isUnfollow ? row.deletedAt : row.createdAt;
 }
 
 /** Oldest first, with imported rows last so that they never delay today's save. */
