@@ -5,7 +5,6 @@ import { markDeleted } from '../../src/domain/rows';
 import { saveCollection } from '../../src/store/collections';
 import { selectFeedRows } from '../../src/store/feed';
 import { saveItems, updateItems } from '../../src/store/items';
-import { publishNote as queueNote } from '../../src/store/notes';
 
 export const BOOK_FIELDS = { kind: 'book', title: 'The Summer Book' };
 export const PLACE_FIELDS = { kind: 'restaurant', title: 'Tasca do Largo', lat: 38.71, lng: -9.14 };
@@ -55,10 +54,6 @@ export function publishCollection(phone, { items = [], ...fields } = {}) {
       ...fields,
     }),
   );
-}
-
-export function publishNote(phone, fields) {
-  return pushResult(phone, queueNote(phone.account, { body: 'Go early.', ...fields }));
 }
 
 /** Deletes a row without waiting for the Undo period. */

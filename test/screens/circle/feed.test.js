@@ -10,9 +10,9 @@ import {
   publishCollection,
   publishItem,
   publishItemEdit,
-  publishNote,
   syncAfterFanOut,
 } from '../../support/circle';
+import { pushNote } from '../../support/conversations';
 import { createSignedInPhone } from '../../support/phones';
 import { renderTab } from '../../support/renderApp';
 
@@ -99,7 +99,7 @@ test('the row of an empty collection opens that collection', async () => {
 
 test('a note offers its linked item', async () => {
   const { ana, noor } = await createFollowingPhones({ isLive: true });
-  const note = await publishNote(noor, { itemId: (await publishItem(noor, OLD_BOOK_FIELDS)).id });
+  const note = await pushNote(noor, { itemId: (await publishItem(noor, OLD_BOOK_FIELDS)).id });
 
   const app = await renderTab(ana, 'Circle');
 
@@ -110,7 +110,7 @@ test('a note offers its linked item', async () => {
 test('a note appears without its private linked item', async () => {
   const { ana, noor } = await createFollowingPhones({ isLive: true });
   const item = await publishItem(noor, OLD_BOOK_FIELDS);
-  const note = await publishNote(noor, { itemId: item.id });
+  const note = await pushNote(noor, { itemId: item.id });
   await publishItemEdit(noor, item, { isPrivate: true });
   await syncAfterFanOut(ana, 1);
 

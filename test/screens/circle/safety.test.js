@@ -1,5 +1,6 @@
 import { blockPerson } from '../../../src/store/relations';
-import { createFollowingPhones, publishNote, recordReports } from '../../support/circle';
+import { createFollowingPhones, recordReports } from '../../support/circle';
+import { pushNote } from '../../support/conversations';
 import { fetchPerson } from '../../support/follows';
 import { openProfileLink } from '../../support/profileLinks';
 import { renderTab } from '../../support/renderApp';
@@ -85,7 +86,7 @@ test('a report that cannot be sent keeps its text', async () => {
 
 test('reports a note from Circle', async () => {
   const { ana, noor } = await createFollowingPhones({ isLive: true });
-  const note = await publishNote(noor);
+  const note = await pushNote(noor);
   const reports = recordReports(ana);
   const app = await renderTab(ana, 'Circle');
 

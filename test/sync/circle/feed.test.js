@@ -8,10 +8,10 @@ import {
   publishCollection,
   publishItem,
   publishItemEdit,
-  publishNote,
   recordDocumentReads,
   syncAfterFanOut,
 } from '../../support/circle';
+import { pushNote } from '../../support/conversations';
 import { followAndSync } from '../../support/follows';
 import { createSignedInPhone, waitForRow } from '../../support/phones';
 import { waitUntil } from '../../support/waitUntil';
@@ -24,7 +24,7 @@ test('a sync stores saves, collections and notes, newest first', async () => {
   const { ana, noor } = await createFollowingPhones();
   const item = await publishItem(noor);
   const collection = await publishCollection(noor);
-  const note = await publishNote(noor);
+  const note = await pushNote(noor);
 
   await syncAfterFanOut(ana, 3);
 

@@ -1,17 +1,13 @@
 import { openConversation } from '../../../src/store/conversations';
 import { sendMessage } from '../../../src/store/messages';
 import { unfollowPerson } from '../../../src/store/relations';
-import {
-  createFollowingPhones,
-  publishDeletion,
-  publishNote,
-  syncAfterFanOut,
-} from '../../support/circle';
+import { createFollowingPhones, publishDeletion, syncAfterFanOut } from '../../support/circle';
+import { pushNote } from '../../support/conversations';
 import { waitUntilPushed } from '../../support/phones';
 
 async function replyAndUnfollow() {
   const { ana, noor } = await createFollowingPhones();
-  const note = await publishNote(noor);
+  const note = await pushNote(noor);
   await syncAfterFanOut(ana, 1);
   await sendMessage(ana.account, await openConversation(ana.account, note), 'Thanks!');
   await waitUntilPushed(ana);

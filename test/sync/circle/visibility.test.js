@@ -11,9 +11,9 @@ import {
   publishDeletion,
   publishItem,
   publishItemEdit,
-  publishNote,
   syncAfterFanOut,
 } from '../../support/circle';
+import { pushNote } from '../../support/conversations';
 import { fetchPerson } from '../../support/follows';
 import { waitUntilPushed } from '../../support/phones';
 
@@ -40,7 +40,7 @@ async function shareItemEverywhere(fields) {
   const { ana, noor } = await createFollowingPhones();
   const item = await publishItem(noor, fields);
   const collection = await publishCollection(noor, { items: [item] });
-  const note = await publishNote(noor, { itemId: item.id });
+  const note = await pushNote(noor, { itemId: item.id });
   await syncAfterFanOut(ana, 3);
   await ana.account.sync.syncNow();
   return { ana, noor, item, collection, note };
