@@ -15,15 +15,10 @@ import {
 import { pushNote } from '../../support/conversations';
 import { createSignedInPhone } from '../../support/phones';
 import { renderTab } from '../../support/renderApp';
+import { scrollList } from '../../support/screenHelpers';
 
 function scrollFeed(app, offsetPoints) {
-  fireEvent.scroll(app.getByLabelText('Circle activity'), {
-    nativeEvent: {
-      contentOffset: { x: 0, y: offsetPoints },
-      contentSize: { width: 390, height: 3000 },
-      layoutMeasurement: { width: 390, height: 844 },
-    },
-  });
+  scrollList(app.getByLabelText('Circle activity'), { offsetPoints, contentHeightPoints: 3000 });
 }
 
 test('an empty Circle leads to Find people', async () => {

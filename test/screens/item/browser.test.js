@@ -1,11 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 
-import {
-  expectTextToDisappear,
-  FILM,
-  mockAndroidBackButton,
-  openItemDetail,
-} from '../../support/library';
+import { FILM, openItemDetail } from '../../support/library';
+import { expectTextToDisappear, mockAndroidBackButton } from '../../support/screenHelpers';
 
 const NEXT_PAGE = { url: 'https://www.example.org/review', canGoBack: true };
 

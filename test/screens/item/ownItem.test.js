@@ -2,16 +2,9 @@ import { fireEvent, waitFor } from '@testing-library/react-native';
 
 import { saveCollection } from '../../../src/store/collections';
 import { deleteItems, updateItemWithPhoto } from '../../../src/store/items';
-import {
-  BOOK,
-  FILM,
-  listImageUris,
-  openItemDetail,
-  openLibrary,
-  RESTAURANT,
-  SONG,
-} from '../../support/library';
+import { BOOK, FILM, openItemDetail, openLibrary, RESTAURANT, SONG } from '../../support/library';
 import { overwriteRow } from '../../support/localRows';
+import { listImageUris } from '../../support/screenHelpers';
 
 async function openPhotoViewer() {
   const { app, phone, item } = await openItemDetail({ kind: 'photo', title: 'Tiles' });

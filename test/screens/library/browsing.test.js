@@ -4,16 +4,10 @@ import { ScrollView } from 'react-native';
 import { saveCollection } from '../../../src/store/collections';
 import { saveItems } from '../../../src/store/items';
 import { selectPreference } from '../../../src/store/preferences';
-import {
-  BOOK,
-  expectTextToDisappear,
-  FILM,
-  listImageUris,
-  openLibrary,
-  RESTAURANT,
-} from '../../support/library';
+import { BOOK, FILM, openLibrary, RESTAURANT } from '../../support/library';
 import { createSignedInPhone } from '../../support/phones';
 import { renderApp } from '../../support/renderApp';
+import { expectTextToDisappear, listImageUris } from '../../support/screenHelpers';
 
 describe('Library', () => {
   test('counts and lists saves but not places', async () => {

@@ -2,15 +2,9 @@ import { fireEvent, waitFor } from '@testing-library/react-native';
 
 import { saveCollection } from '../../../src/store/collections';
 import { deleteItems } from '../../../src/store/items';
-import {
-  BOOK,
-  expectTextToDisappear,
-  FILM,
-  mockAndroidBackButton,
-  openLibrary,
-  SONG,
-} from '../../support/library';
+import { BOOK, FILM, openLibrary, SONG } from '../../support/library';
 import { listPrivateTitles } from '../../support/localRows';
+import { expectTextToDisappear, mockAndroidBackButton } from '../../support/screenHelpers';
 
 afterEach(() => jest.restoreAllMocks());
 

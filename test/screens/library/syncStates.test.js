@@ -1,8 +1,9 @@
 import { saveItems } from '../../../src/store/items';
-import { BOOK, expectTextToDisappear, openLibrary } from '../../support/library';
+import { BOOK, openLibrary } from '../../support/library';
 import { overwriteRow } from '../../support/localRows';
 import { createSignedInPhone, waitUntilPushed } from '../../support/phones';
 import { renderApp } from '../../support/renderApp';
+import { expectTextToDisappear } from '../../support/screenHelpers';
 
 async function createPhoneWithSyncedBook() {
   const phone = await createSignedInPhone();

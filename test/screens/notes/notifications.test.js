@@ -8,10 +8,10 @@ import {
   syncAfterFanOut,
 } from '../../support/circle';
 import { createConversationPhones, pushMessages } from '../../support/conversations';
-import { expectTextToDisappear } from '../../support/library';
 import { openThread } from '../../support/noteScreens';
 import { createSignedInPhone } from '../../support/phones';
 import { renderApp, renderTab } from '../../support/renderApp';
+import { expectTextToDisappear } from '../../support/screenHelpers';
 
 async function openProfile({ permission }) {
   const phone = await createSignedInPhone();

@@ -1,5 +1,3 @@
-import { fireEvent } from '@testing-library/react-native';
-
 import { MESSAGE_MAX_LENGTH } from '../../../functions/shared/limits';
 import { getThreadCursorId, selectThread, sendMessage } from '../../../src/store/messages';
 import {
@@ -21,11 +19,11 @@ import {
   REPLY_BODY,
   storeMessages,
 } from '../../support/conversations';
-import { expectTextToDisappear } from '../../support/library';
 import { failPendingRows } from '../../support/localRows';
 import { openThread, submitMessage } from '../../support/noteScreens';
 import { waitForRow } from '../../support/phones';
 import { renderApp, renderTab } from '../../support/renderApp';
+import { expectTextToDisappear, scrollList } from '../../support/screenHelpers';
 
 /** Renders Ana's side of her conversation with Noor. */
 async function renderThread(ana) {
@@ -56,13 +54,7 @@ function removeOldestMessage({ database }, conversationId) {
 }
 
 function scrollToStart(app) {
-  fireEvent.scroll(app.getByText(NOTE_BODY), {
-    nativeEvent: {
-      contentOffset: { x: 0, y: 0 },
-      contentSize: { width: 390, height: 2000 },
-      layoutMeasurement: { width: 390, height: 844 },
-    },
-  });
+  scrollList(app.getByText(NOTE_BODY), { offsetPoints: 0, contentHeightPoints: 2000 });
 }
 
 async function submitReport(app) {

@@ -1,5 +1,5 @@
-import { listImageUris } from '../../support/library';
 import { openQuickSave } from '../../support/quickSave';
+import { listImageUris } from '../../support/screenHelpers';
 import { waitUntil } from '../../support/waitUntil';
 
 const PAGE_URL = 'https://cinema.example/programme/1995';
