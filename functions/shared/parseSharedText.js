@@ -64,7 +64,7 @@ function parseLink(link, { classification, url, urlParts }) {
     ? (classification.name ?? caption.title)
     : (caption.title ?? classification.name);
   return createResult({
-    kind: refinePlaceKind(kind, name),
+    kind: refinePlaceKind(kind, [name, caption.category].filter(Boolean).join(' ')),
     title: name ?? describeLink(classification, urlParts),
     url,
     position: classification.position,

@@ -7,7 +7,7 @@ const LEADING_PUNCTUATION_PATTERN = /^[\s)\]>”»」】.,;:!?，。|–—-]+/;
 const TRAILING_PUNCTUATION_PATTERN = /(?:[\s([<“«「【,;:：|–—-]|\s["']){1,8}$/;
 const SENTENCE_LEAD_IN_PATTERN = /[:：?!(] ?$/;
 const PHONE_OR_RATING_PATTERN = /^[+(]?[\d ().-]{7,}$|[★☆⭐]/;
-const EMPTY_CAPTION = { title: null, address: null, isRemark: false };
+const EMPTY_CAPTION = { title: null, address: null, category: null, isRemark: false };
 
 /** Google Maps writes "Name · Address" in its share texts and page titles. */
 export const NAME_ADDRESS_SEPARATOR = ' · ';
@@ -29,8 +29,9 @@ function isLinkInSentence({ textBefore, textAfter }) {
 }
 
 /**
- * Reads the text around a link into `{ title, address, isRemark }`. Map apps share a name and an
- * address on separate lines. `isRemark` means that the title is a person's words and not a name.
+ * Reads the text around a link into `{ title, address, category, isRemark }`. Map apps share a name,
+ * an address and a category such as "Seafood restaurant" on separate lines. `isRemark` means that
+ * the title is a person's words and not a name.
  */
 export function parseCaption(link, { isPlace, ownNames }) {
   if (!link.textBefore && !link.textAfter) return EMPTY_CAPTION;
@@ -43,5 +44,12 @@ export function parseCaption(link, { isPlace, ownNames }) {
   const addressLines = detailLines.filter(
     (line) => isPlace && /[\d,]/.test(line) && !PHONE_OR_RATING_PATTERN.test(line),
   );
-  return { title, address: addressLines.join(', ') || null, isRemark: isLinkInSentence(link) };
+  const ratingIndex = detailLines.findIndex((line) => line.includes('★'));
+  const category = ratingIndex >= 0 ? (detailLines[ratingIndex + 1] ?? null) : null;
+  return {
+    title,
+    address: addressLines.join(', ') || null,
+    category,
+    isRemark: isLinkInSentence(link),
+  };
 }

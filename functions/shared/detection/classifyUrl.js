@@ -13,6 +13,8 @@ export const UNCLASSIFIED = {
   isMapLink: false,
 };
 
+const ISBN_SLUG_RULE = { pattern: /\/97[89]\d{10}-([^/.]+)/ };
+
 function applyRule(rule, target) {
   const match = rule.pattern.exec(target);
   if (!match) return null;
@@ -35,5 +37,6 @@ export function classifyUrl({ host, path, query, fragment }) {
     if (fields) return { ...UNCLASSIFIED, kind: rule.kind, siteName: rule.name, ...fields };
   }
   // Most bookshops and publishers put the ISBN in the path, so they need no rule.
-  return hasIsbn(path) ? { ...UNCLASSIFIED, kind: 'book' } : UNCLASSIFIED;
+  if (!hasIsbn(path)) return UNCLASSIFIED;
+  return { ...UNCLASSIFIED, kind: 'book', ...applyRule(ISBN_SLUG_RULE, path) };
 }

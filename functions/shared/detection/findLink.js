@@ -12,6 +12,8 @@ const WEB_SCHEME_PATTERN = /https?:\/\//i;
 const URL_END_PATTERN =
   /[\0-\x1f\s<>“”«»…、。，！？；：（）「」『』【】《》\u200b\u2190-\u2bff\ud800-\udfff]/;
 const TRAILING_PUNCTUATION = `.,;:!?*'"’`;
+// Tracker and messaging apps write "?q=38.69, -9.21", where the space would end the URL.
+const SPACED_COORDINATES_PATTERN = /([=@]-?\d{1,2}\.\d+,) (?=-?\d{1,3}\.\d)/;
 // Apps leave the spaces in a query or a label unescaped.
 const GEO_URI_PATTERN =
   /\bgeo:(?=[-+\d?])[^\s?()]*(?: -?\d+\.\d+)?(?:\?.*| ?\(.*\))?|\bgoogle\.navigation:.+/i;
@@ -26,6 +28,7 @@ const APP_URIS = [
   { pattern: /\bcomgooglemaps:\/\/\/?(\?\S+)/, webUrl: 'https://maps.google.com/$1' },
   { pattern: /\bmaps:\/{0,3}(\?\S+)/, webUrl: 'https://maps.apple.com/$1' },
   { pattern: /\bwaze:\/\/\/?(\?\S+)/, webUrl: 'https://waze.com/ul$1' },
+  { pattern: /(?:^|\s)\/\/\/([a-z]+\.[a-z]+\.[a-z]+)\b/, webUrl: 'https://w3w.co/$1' },
 ];
 
 function createLink(text, url, startIndex, length) {
@@ -50,7 +53,8 @@ function readUrlText(text, startIndex) {
   return token.slice(0, length);
 }
 
-function findWebLink(text) {
+function findWebLink(sharedText) {
+  const text = sharedText.replace(SPACED_COORDINATES_PATTERN, '$1');
   const match = WEB_SCHEME_PATTERN.exec(text);
   if (!match) return null;
   const [scheme] = match;

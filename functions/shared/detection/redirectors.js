@@ -12,6 +12,8 @@ const REDIRECTORS = [
   { pattern: /^duckduckgo\.com\/l\/$/, parameter: 'uddg' },
 ];
 
+const AMP_VIEWER_PATTERN = /^https:\/\/(?:www\.)?google\.[a-z.]{2,6}\/amp\/s\/(?=\w)/;
+
 function readUrlParameter(query, name) {
   const pair = query.split('&').find((candidate) => candidate.startsWith(`${name}=http`));
   return pair && decodePercentEscapes(pair.slice(name.length + 1)).replace(/ /g, '%20');
@@ -19,6 +21,7 @@ function readUrlParameter(query, name) {
 
 /** Returns the URL that a known redirector or consent page forwards to, or else `url` itself. */
 export function unwrapRedirectorUrl(url) {
+  if (AMP_VIEWER_PATTERN.test(url)) return url.replace(AMP_VIEWER_PATTERN, 'https://');
   const parts = url.includes('=http') ? parseWebUrl(url) : null;
   if (!parts) return url;
   const targetUrls = REDIRECTORS.filter(({ pattern }) => pattern.test(parts.host + parts.path)).map(

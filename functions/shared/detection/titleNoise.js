@@ -1,5 +1,5 @@
 import { ADDRESS_MAX_LENGTH, TITLE_MAX_LENGTH } from '../limits.js';
-import { collapseWhitespace, shortenText, truncateText } from '../text.js';
+import { collapseWhitespace, removeLoneSurrogates, shortenText, truncateText } from '../text.js';
 import { SITE_RULES } from './siteRules.js';
 
 // Bounds the work of the title patterns, and leaves room for a name followed by an address.
@@ -12,10 +12,13 @@ const TITLE_TEMPLATES = [
   /^Stream (.+?) \| Listen online/,
   /^Here[’']s an? (?:song|album|playlist) for you(?:…|\.{3}) ?(.+)/,
   /^(?:Check out|Have you seen|Seen|Watch|I[’']m watching) ["“](.+)["”]/,
+  /^[^"“„«]{1,30}["“„«] ?(.+?) ?["”“»][^"“”»]{1,20} Netflix\b.{0,15}\?$/,
+  /^I[’']ve found an? \w+ for you(?:…|\.{3}) ?(.+?)(?: 🔥)? Listen now on #?Deezer/,
+  /^(?:Use|I[’']m using) Waze to drive to (.+?)(?:, arriving at .*)?$/,
   /^Hey,? I[’']m watching (.+?)\. Check it out/,
   /^I think you might like this book ?[-–:] ?["“](.+?)["”]/,
   /^Check out this (?:book|title|place|restaurant|movie|show|song|album) on [\w ]+: (.+)/,
-  /^Check out (.+) on (?:Yelp|IMDb|Goodreads|Tripadvisor|OpenTable|Resy|Uber Eats|DoorDash)\b/,
+  /^Check out (.+) on (?:Yelp|IMDb|Goodreads|Tripadvisor|OpenTable|Resy|Uber Eats|DoorDash|Booking\.com)\b/,
   /^(?:My|A) [★½]+ review of (.+?)(?: on Letterboxd)?$/,
   /^Watch (.+?) \| (?:Netflix|Prime Video|Disney\+|Hulu|HBO Max)/,
   /^(.+?) ⭐/,
@@ -31,7 +34,7 @@ const TITLE_TEMPLATES = [
   /^(.+?) ?\(豆瓣\)$/,
   /^\[(?:네이버 ?지도|카카오맵|NAVER Maps?|KakaoMap)\] ?(.*)/,
   /^Check out (?!this\b)(.+)/,
-  /^["“«「【(]([^"“”«»「」【】()]+)["”»」】)]$/,
+  /^["“«「【([]([^"“”«»「」【】()[\]]+)["”»」】)\]]$/,
 ];
 
 const SITE_SUFFIX_PATTERN = /^(.+) ([-–—|•·/]|::|on|sur|auf|en|su) (.{2,40})$/;
@@ -46,7 +49,7 @@ const siteNames = new Set(SITE_RULES.map(({ name }) => normalizeSiteName(name)))
 
 /** Returns `text` on one line, without control characters and direction marks. */
 export function cleanText(text) {
-  return collapseWhitespace(text.replace(INVISIBLE_CHARACTER_PATTERN, ''));
+  return collapseWhitespace(removeLoneSurrogates(text).replace(INVISIBLE_CHARACTER_PATTERN, ''));
 }
 
 /** Returns `text` cleaned and short enough for `removeTitleNoise`. */

@@ -110,6 +110,18 @@ describe('the title', () => {
     ],
     ['分享周杰伦的单曲《晴天》: https://163cn.tv/abc (来自@网易云音乐)', '晴天'],
     ['You will love this: https://letterboxd.com/film/paris-texas/', 'Paris Texas'],
+    ['¿Ya viste «Roma» en Netflix?\nhttps://www.netflix.com/es/title/80240715', 'Roma'],
+    ['Hast du „Roma“ schon auf Netflix gesehen?\nhttps://www.netflix.com/title/80240715', 'Roma'],
+    [
+      "I've found a song for you... River 🔥 Listen now on #Deezer https://link.deezer.com/s/a",
+      'River',
+    ],
+    ['Use Waze to drive to Tate Modern: https://waze.com/ul/hgcpvj', 'Tate Modern'],
+    ['Check out Casa Azul on Booking.com! https://www.booking.com/Share-abc', 'Casa Azul'],
+    ['[Slow bread](https://example.org/1)', 'Slow bread'],
+    ['https://example.org/product/9780571365463-intermezzo/', 'Intermezzo'],
+    ['https://music.apple.com/us/playlist/pl.u-abc123XYZ', 'Music on Apple Music'],
+    ['Slow bread \ud83c\nhttps://example.org/1', 'Slow bread'],
     ['Worth a read: https://example.org/1', 'Worth a read'],
     ['https://example.org/1 - worth a read', 'worth a read'],
     ['🔥 https://example.org/1 🔥', 'example.org'],
@@ -137,6 +149,8 @@ test('blank text gives an empty link', () => {
 test.each([
   ['I think you might like this book: Piranesi https://a.co/d/abc', 'book'],
   ['[네이버 지도]\n경복궁\nhttps://naver.me/abc', 'place'],
+  ['Piranesi: A Novel https://a.co/d/abc', 'book'],
+  ['Ramiro · 4.4★(182) · Seafood restaurant https://maps.app.goo.gl/abc', 'restaurant'],
   ['A kettle https://a.co/d/abc', 'link'],
 ])('the share text %j makes its short link a %s', (text, expectedKind) => {
   expect(parseSharedText(text).kind).toBe(expectedKind);
@@ -144,4 +158,11 @@ test.each([
 
 test('a typed ISBN is a book', () => {
   expect(parseSharedText('ISBN 978-0-15-645380-6').kind).toBe('book');
+});
+
+test('a typed what3words address is a place', () => {
+  expect(parseSharedText('///filled.count.soap')).toMatchObject({
+    kind: 'place',
+    url: 'https://w3w.co/filled.count.soap',
+  });
 });

@@ -3,6 +3,13 @@ import { parseSharedText } from '../../../functions/shared/parseSharedText';
 /** Each line is a URL without its scheme. */
 const URLS_BY_EXPECTED_KIND = {
   film: `
+    play.max.com/video/watch/0b6d1c8f
+    www.amctheatres.com/movies/heat-68123
+    www.odeon.co.uk/films/heat/HO00005432/
+    www.cineworld.co.uk/films/heat/ho00011234
+    www.commonsensemedia.org/movie-reviews/heat
+    www.serializd.com/show/The-Wire-1438
+    www.google.com/amp/s/www.rottentomatoes.com/m/heat_1995
     m.imdb.com/title/tt0047478/
     www.imdb.com/es-es/title/tt0047478/reference
     letterboxd.com/ana/film/stalker/
@@ -40,6 +47,9 @@ const URLS_BY_EXPECTED_KIND = {
     www.hotstar.com/in/movies/masaan/1000087441
     in.bookmyshow.com/mumbai/movies/rrr/ET00094579`,
   book: `
+    libbyapp.com/library/nypl/everything/page-1/5012345
+    www.royalroad.com/fiction/21220/mother-of-learning
+    mangadex.org/title/a1c7c817-4e59-43b7-9365-09675a149a6f
     www.goodreads.com/en/book/show/50202953-piranesi
     www.amazon.com/dp/0156453800
     www.amazon.com.br/gp/product/857164149X
@@ -67,6 +77,8 @@ const URLS_BY_EXPECTED_KIND = {
     product.kyobobook.co.kr/detail/S000000610650
     publisher.example/titles/9780156453806/invisible-cities`,
   song: `
+    music.amazon.com/user-playlists/abc123
+    pandora.app.link/AbCd
     open.spotify.com/track/3SVAN3BRByDmHOhKyIDxfC?si=1
     open.spotify.com/playlist/37i9dQZF1DX4sWSpwq3LiO
     spotify.link/AbCdEf123
@@ -93,6 +105,9 @@ const URLS_BY_EXPECTED_KIND = {
     y.qq.com/n/ryqq/songDetail/0039MnYb0qxYhV
     www.melon.com/song/detail.htm?songId=30244931`,
   restaurant: `
+    drd.sh/store/AbCd/
+    lefooding.com/en/restaurants/septime
+    untappd.com/v/mikkeller/12345
     www.tripadvisor.com.mx/Restaurant_Review-g150800-d1060000-Reviews-Pujol-Mexico_City.html
     www.yelp.co.uk/biz/st-john-london-2
     guide.michelin.com/it/it/emilia-romagna/modena/ristorante/francescana
@@ -118,6 +133,8 @@ const URLS_BY_EXPECTED_KIND = {
     www.ifood.com.br/delivery/sao-paulo-sp/mocoto/1a2b3c
     foursquare.com/v/blue-bottle-coffee/49ca8f4df964a520b9581fe3`,
   place: `
+    www.airbnb.com/l/AbCd
+    www.instagram.com/explore/locations/213094191/tate-modern/
     www.tripadvisor.de/Hotel_Review-g187323-d190330-Reviews-Adlon-Berlin.html
     www.atlasobscura.com/places/teufelsberg
     foursquare.com/v/tempelhofer-feld/4be2ed4cb02ec9b6b3f44dc0

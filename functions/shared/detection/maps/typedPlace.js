@@ -5,7 +5,7 @@ import { parsePositionText } from './placeText.js';
 
 // Inside a sentence, only four or more decimals are unmistakably coordinates.
 const INLINE_PAIR_PATTERN =
-  /(?:^|[ (])(?:lat[a-z]*:? ?)?(-?\d{1,2}\.\d{4,})[, ] ?(?:l[a-z]+:? ?)?(-?\d{1,3}\.\d{4,})\)?/i;
+  /(?:^|[\s(])(?:lat[a-z]*:? ?)?(-?\d{1,2}\.\d{4,})[,\s]\s?(?:l[a-z]+:? ?)?(-?\d{1,3}\.\d{4,})\)?/i;
 const LEADING_PLUS_CODE_PATTERN = /^[2-9CFGHJMPQRVWX]{4,8}\+[2-9CFGHJMPQRVWX]{2,3}\b/;
 
 function parsePositionLines(text) {

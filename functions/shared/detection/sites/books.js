@@ -37,6 +37,7 @@ export const BOOK_SITES = [
   ['読書メーター', 'bookmeter.com', /^\/books\/\d/],
   ['ブクログ', 'booklog.jp', /^\/item\/\d/],
   ['MyAnimeList', 'myanimelist.net', /^\/manga\/\d+(?:\/([^/?#]+))?/],
+  ['MangaDex', 'mangadex.org', /^\/title\/[\da-f-]{36}(?:\/([^/?#]+))?/],
   ['AniList', 'anilist.co', /^\/manga\/\d+(?:\/([^/?#]+))?/],
 
   // Libraries and free books
@@ -51,7 +52,8 @@ export const BOOK_SITES = [
   ['国立国会図書館', 'ndlsearch.ndl.go.jp', /^\/books\/R\d/],
   ['青空文庫', 'aozora.gr.jp', /^\/cards\/\d+\/\w/],
   ['OverDrive', 'overdrive.com', /\/media\/\d+(?:\/([^/?#]+))?/],
-  ['Libby', 'libbyapp.com', /^\/title\/\d/],
+  ['Libby', 'libbyapp.com', /^\/title\/\d|\/page-\d+\/\d/],
+  ['Royal Road', 'royalroad.com', /^\/fiction\/\d+(?:\/([^/?#]+))?/],
   ['Wattpad', 'wattpad.com', /^\/story\/\d+(?:-([^/?#]+))?/],
 
   // E-books and audiobooks

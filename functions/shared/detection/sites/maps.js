@@ -29,6 +29,8 @@ const YANDEX_MAPS = {
   name: 'Yandex Maps',
   idPattern: /\/(?:org|geo|house|-)\/.|[?&]oid=\d|^\/maps\/\d/,
   readers: [
+    // Unlike the other parameters, the stops of a route have their latitude first.
+    readPattern(/[?&]rtext=[^&#]*(?:~|%7E)([^&#]+)/i, parseLatLng),
     readParameter('whatshere[point] poi[point] pt ll', parseLngLat),
     readPattern(/\/(?:org|geo|house)\/([^/?#]+)/, parseNameSlug),
     readParameter('text', parsePlaceQuery),
@@ -193,6 +195,22 @@ export const MAP_SITES = [
       readParameter('endaddress', parseAddress),
     ],
   },
+  {
+    name: 'Moovit',
+    domains: 'moovitapp.com moovit.com',
+    readers: [
+      readParameter('tll', parseLatLng),
+      readParameter('to', parseName),
+      readPattern(/\/poi\/([^/?#]+)/, parseName),
+    ],
+  },
+  {
+    name: 'DuckDuckGo Maps',
+    domains: 'duckduckgo.com',
+    pattern: /[?&]iaxm=(?:maps|places)/,
+    readers: [readParameter('q', parsePlaceQuery)],
+  },
+  { name: 'Mapillary', domains: 'mapillary.com', readers: [readParameterPair('lat', 'lng')] },
   {
     name: 'Yahoo!マップ',
     domains: 'map.yahoo.co.jp',

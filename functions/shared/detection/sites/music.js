@@ -19,10 +19,10 @@ export const MUSIC_SITES = [
   [
     'Apple Music',
     'music.apple.com itunes.apple.com',
-    /\/(?:album|song|playlist|music-video)\/([^/?#]+)/,
+    /\/(?:album|song|playlist|music-video)\/(?:pl\.|([^/?#]+))/,
   ],
   ['YouTube Music', 'music.youtube.com', /^\/(?:watch\?|playlist\?|browse\/MPRE)/],
-  ['Amazon Music', 'music.amazon.*', /^\/(?:albums|tracks|playlists)\/\w/],
+  ['Amazon Music', 'music.amazon.*', /^\/(?:albums|tracks|(?:user-)?playlists)\/\w/],
   ['Amazon Music', 'amazon.*', /^\/music\/player\/(?:albums|tracks)\/\w/],
   ['Deezer', 'deezer.com', /\/(?:track|album|playlist)\/\d/],
   ['Deezer', 'link.deezer.com deezer.page.link dzr.page.link', /^\/\w/],
@@ -32,6 +32,7 @@ export const MUSIC_SITES = [
   ['SoundCloud', 'soundcloud.com', SOUNDCLOUD_TRACK_PATTERN],
   ['Bandcamp', 'bandcamp.com', /^\/(?:track|album)\/([^/?#]+)/],
   ['Pandora', 'pandora.com', /\/([^/?#]+)\/(?:TR|AL)\w{6}/],
+  ['Pandora', 'pandora.app.link', /^\/\w/],
   ['iHeart', 'iheart.com', /\/(?:songs|albums)\/([^/?#]+)-\d/],
   ['Napster', 'napster.com', /\/(?:track|album)\/([^/?#]+)/],
   [

@@ -22,6 +22,7 @@ export const PLACE_SITES = [
   ['Foursquare', 'foursquare.com', /\/(?:v|venue)\/([^/?#]+)/],
   ['Foursquare', '4sq.com', /^\/\w/],
   ['Yelp', 'yelp.*', /^\/biz\/([^/?#]+)/],
+  ['Instagram', 'instagram.com', /^\/explore\/locations\/\d+(?:\/([^/?#]+))?/],
   ['Lonely Planet', 'lonelyplanet.com', /\/(?:attractions|points-of-interest)\/([^/?#]+)/],
   ['Wanderlog', 'wanderlog.com', /\/place\/details\/\d+(?:\/([^/?#]+))?/],
   ['Wikimapia', 'wikimapia.org', /^\/\d+\/(?:\w\w\/)?([^/?#]*)/],
@@ -39,7 +40,7 @@ export const PLACE_SITES = [
   // Hotels and rentals
   ['Booking.com', 'booking.com', /^\/hotel\/\w\w\/([^/?#.]+)/, /^\/Share-/],
   ['MICHELIN Guide', 'guide.michelin.com', /\/hotels-stays\/[^/]+\/([^/?#]+)-\d/],
-  ['Airbnb', 'airbnb.*', /^\/rooms\/(?:plus\/)?\d/, /^\/h\/([^/?#]+)/],
+  ['Airbnb', 'airbnb.*', /^\/rooms\/(?:plus\/)?\d|^\/l\/\w/, /^\/h\/([^/?#]+)/],
   ['Expedia', 'expedia.*', /-Hotels?-([^/?#.]+)\.h\d+\./, /\.h\d+\.\w/],
   ['Hotels.com', 'hotels.com', /^\/ho\d+(?:\/([^/?#]+))?/],
   ['Agoda', 'agoda.com', /\/([^/?#]+)\/hotel\//],

@@ -14,6 +14,8 @@ export const RESTAURANT_SITES = [
   ['Yelp', 'yelp.to', /^\/[\w-]/],
   ['MICHELIN Guide', 'guide.michelin.com', /\/(?:restaurante?|ristorante)\/([^/?#]+)/],
   ['Gault&Millau', 'gaultmillau.*', /\/restaurants?\/([^/?#]+)/],
+  ['Le Fooding', 'lefooding.com', /\/(?:restaurants|bars)\/([^/?#]+)/],
+  ['Untappd', 'untappd.com', /^\/v\/([^/?#]+)\/\d/],
   ['HappyCow', 'happycow.net', /^\/reviews\/([^/?#]+)-\d/],
   ['The Infatuation', 'theinfatuation.com', /\/reviews\/([^/?#]+)/],
   ['Eater', 'eater.com', /^\/venue\/\d+\/([^/?#]+)/],
@@ -81,6 +83,7 @@ export const RESTAURANT_SITES = [
   // Delivery
   ['Uber Eats', 'ubereats.com', /\/(?:store|food-delivery)\/([^/?#]+)/],
   ['DoorDash', 'doordash.com', /\/store\/(?:([^/?#]+)-)?\d/],
+  ['DoorDash', 'drd.sh', /^\/store\/\w/],
   ['Grubhub', 'grubhub.com seamless.com', /^\/restaurant\/([^/?#]+)/],
   ['Toast', 'toasttab.com', /^\/(?:online|local\/order)\/([^/?#]+)/],
   ['Deliveroo', 'deliveroo.*', /\/menu\/[^/]+\/[^/]+\/([^/?#]+)/],
