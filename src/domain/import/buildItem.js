@@ -1,11 +1,12 @@
 import { parseDate } from './dates';
 import { RowError } from './errors';
 import { refinePlaceKind } from '../../../functions/shared/detection/foodWords';
+import { cleanText } from '../../../functions/shared/detection/titleNoise';
 import { isStorableUrl } from '../../../functions/shared/detection/urls';
 import { isPlaceKind } from '../../../functions/shared/kinds';
 import { ADDRESS_MAX_LENGTH, TITLE_MAX_LENGTH } from '../../../functions/shared/limits';
 import { parseSharedText } from '../../../functions/shared/parseSharedText';
-import { collapseWhitespace, shortenText } from '../../../functions/shared/text';
+import { shortenText } from '../../../functions/shared/text';
 
 /** What the decoder puts in place of bytes that are not valid in the file's encoding. */
 export const REPLACEMENT_CHARACTER = '\ufffd';
@@ -66,9 +67,9 @@ export function buildItem(entry, { fileName, dateOrders }) {
   if (entry.skipReason) throw new RowError(entry.skipReason);
   assertReadableText(entry);
 
-  const givenTitle = collapseWhitespace(entry.title ?? '');
+  const givenTitle = cleanText(entry.title ?? '');
   const ownTitle = isStorableUrl(givenTitle) || givenTitle === entry.url ? '' : givenTitle;
-  const address = collapseWhitespace(entry.address ?? '');
+  const address = cleanText(entry.address ?? '');
   const detected = detectFromUrl({ ...entry, title: ownTitle });
   const position = parsePosition(entry) ?? detected;
   const title = ownTitle || address || detected.title;

@@ -2,6 +2,7 @@ import { buildItem, REPLACEMENT_CHARACTER } from './buildItem';
 import { findDateOrder } from './dates';
 import { RowError } from './errors';
 import { splitCollection } from './splitCollection';
+import { cleanText } from '../../../functions/shared/detection/titleNoise';
 import {
   COMMENT_MAX_LENGTH,
   DESCRIPTION_MAX_LENGTH,
@@ -31,13 +32,14 @@ function getEarlierTime(firstMs, secondMs) {
 /** Returns the draft of the item that `entry` is about. Several entries can share one. */
 function findOrCreateDraft({ draftsByKey, draftsByMatchKey }, { entry, source, item }) {
   const key = getDuplicateKey(item) ?? `row:${draftsByKey.size}`;
+  const matchKey = entry.matchKey && cleanText(entry.matchKey);
   const knownDraft =
-    (source.isSupplement && draftsByMatchKey.get(entry.matchKey)) || draftsByKey.get(key);
+    (source.isSupplement && draftsByMatchKey.get(matchKey)) || draftsByKey.get(key);
   if (knownDraft) return knownDraft;
 
   const draft = { id: String(draftsByKey.size), item, comments: [], source, entry };
   draftsByKey.set(key, draft);
-  if (entry.matchKey) draftsByMatchKey.set(entry.matchKey, draft);
+  if (matchKey) draftsByMatchKey.set(matchKey, draft);
   return draft;
 }
 

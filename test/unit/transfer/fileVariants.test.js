@@ -128,3 +128,15 @@ test('refuses more than 50 MB of text', () => {
 
   expect(() => parseImportFile({ fileName: 'big.csv', bytes })).toThrow('the limit is 50 MB');
 });
+
+test('merges the viewings of a film whose name has a no-break space in one row', () => {
+  const text = readFixtureText('diary.csv').replace('Harbour Lights', 'Harbour\u00a0Lights');
+
+  expect(parseImportFile(createTextFile('diary.csv', text)).items).toHaveLength(1);
+});
+
+test('removes control characters from a title', () => {
+  const text = readFixtureText('diary.csv').replace('Harbour Lights', 'Harbour Lights\0');
+
+  expect(parseImportFile(createTextFile('diary.csv', text)).items[0].title).toBe('Harbour Lights');
+});
