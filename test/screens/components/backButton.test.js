@@ -1,23 +1,19 @@
-import { act } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
-
 import { Sheet } from '../../../src/components/Sheet';
 import { renderComponent } from '../../support/renderComponent';
+import { mockAndroidBackButton } from '../../support/screenHelpers';
 
 afterEach(() => jest.restoreAllMocks());
 
 test('Android back closes only the top sheet', async () => {
   const closedTitles = [];
-  jest.replaceProperty(Platform, 'OS', 'android');
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBack = mockAndroidBackButton();
   await renderComponent(
     <Sheet isOpen title="Lower" onClose={() => closedTitles.push('Lower')}>
       <Sheet isOpen title="Upper" onClose={() => closedTitles.push('Upper')} />
     </Sheet>,
   );
 
-  // Android calls the listeners from last to first, until one returns true.
-  await act(async () => addEventListener.mock.calls.findLast(([, listener]) => listener()));
+  await pressBack();
 
   expect(closedTitles).toEqual(['Upper']);
 });
