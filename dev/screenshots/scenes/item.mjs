@@ -41,6 +41,7 @@ const ownItemScenes = [
     prepare: ({ page }) => setItemSyncState(page, 'Columbus', 'failed'),
   },
   { name: 'item-edit', title: 'Tasca do Largo', controlNames: ['More', 'Edit'], isNarrowToo: true },
+  { name: 'item-edit-kind', title: 'Tasca do Largo', controlNames: ['More', 'Edit', 'Book'] },
   {
     name: 'item-edit-errors',
     title: 'Perfect Days',

@@ -15,11 +15,13 @@ import {
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { FieldMessage } from '../../components/FieldMessage';
 import { FormField } from '../../components/FormField';
 import { FormScreen } from '../../components/FormScreen';
 import { PrivacySwitch } from '../../components/items/PrivacySwitch';
 import { KindPicker } from '../../components/KindPicker';
 import { TopBar } from '../../components/TopBar';
+import { hasPin } from '../../domain/map/geodesy';
 import { SPACING } from '../../theme/metrics';
 
 // Long text wraps, but the return key adds no line break.
@@ -39,6 +41,7 @@ export function EditItemScreen({ route }) {
 
 function ItemForm({ item, isDeleted }) {
   const { control, values, submitForm, isSaving } = useItemForm(item);
+  const isLosingPin = hasPin(item) && values.kind !== item.kind && !isPlaceKind(values.kind);
   const hasAddressField = Boolean(isPlaceKind(values.kind) || item.address || values.address);
 
   const footer = isDeleted ? (
@@ -83,6 +86,9 @@ function ItemForm({ item, isDeleted }) {
           name="kind"
           render={({ field }) => <KindPicker value={field.value} onChange={field.onChange} />}
         />
+        {isLosingPin && (
+          <FieldMessage tone="warning" message="Only places have a pin, so saving removes it." />
+        )}
       </View>
       <FormField
         control={control}

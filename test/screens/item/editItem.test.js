@@ -41,6 +41,14 @@ describe('Edit item', () => {
     expect(getItem()).toMatchObject({ kind: 'book', isKindCustom: true });
   });
 
+  test('warns that a place loses its pin as another kind', async () => {
+    const { app } = await openEditItem({ ...RESTAURANT, lat: 40.41, lng: -3.71 });
+
+    await app.pressControl('radio', 'Photo');
+
+    expect(await app.findByText(/Only places have a pin/)).toBeOnTheScreen();
+  });
+
   test('changes the privacy', async () => {
     const { app, getItem } = await openEditItem(FILM);
     await app.pressControl('switch', 'Keep private');
