@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Banner } from '../../components/Banner';
 import { useTables } from '../../hooks/useAccount';
+import { useRelationRefresh } from '../../hooks/useRelationRefresh';
 import { hasPulledRelations, selectFollowerIds } from '../../store/relations';
 
 function hasNoFollowers(tables) {
@@ -12,6 +13,7 @@ function hasNoFollowers(tables) {
 export function NoFollowersNotice() {
   const navigation = useNavigation();
   const isVisible = useTables(hasNoFollowers);
+  useRelationRefresh(isVisible);
 
   if (!isVisible) return null;
   return (

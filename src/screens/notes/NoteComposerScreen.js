@@ -36,7 +36,7 @@ function ComposerFootnote({ characterCount, hasError }) {
   );
 }
 
-export function NoteComposerScreen({ route }) {
+export function NoteComposerScreen({ navigation, route }) {
   const { haptics } = useDevice();
   const goBack = useGoBack();
   const showToast = useToast();
@@ -46,7 +46,11 @@ export function NoteComposerScreen({ route }) {
   function handlePublished() {
     haptics.notifySuccess();
     const message = pendingCondition ? `Your note goes out ${pendingCondition}` : 'Note published';
-    showToast({ message, variant: 'success' });
+    showToast({
+      message,
+      variant: 'success',
+      action: { label: 'View', onPress: () => navigation.navigate('MyNotes') },
+    });
     goBack();
   }
 

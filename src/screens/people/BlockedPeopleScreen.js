@@ -13,7 +13,9 @@ const EMPTY_STATE = {
 export function BlockedPeopleScreen() {
   return (
     <PeopleScreenLayout
-      title="Blocked people"
+      label="Safety"
+      title="Blocked people."
+      accent="people."
       control={
         <Banner message="Blocked people can’t follow you, see your saves or message you. They aren’t told." />
       }

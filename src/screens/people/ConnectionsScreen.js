@@ -41,7 +41,9 @@ export function ConnectionsScreen({ navigation }) {
 
   return (
     <PeopleScreenLayout
-      title="Your people"
+      label="Only you see these lists"
+      title="Your people."
+      accent="people."
       trailing={
         <IconButton
           icon="person-add-outline"

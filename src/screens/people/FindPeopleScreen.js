@@ -3,10 +3,12 @@ import { useDebounce } from 'use-debounce';
 
 import { PeopleScreenLayout } from './PeopleScreenLayout';
 import { PersonList } from './PersonList';
+import { useFollowBackSuggestions } from './useFollowBackSuggestions';
 import { normalizeHandle } from '../../../functions/shared/schemas';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { SearchField } from '../../components/SearchField';
+import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { describeError } from '../../domain/errors';
 import { useAccount } from '../../hooks/useAccount';
@@ -42,6 +44,7 @@ export function FindPeopleScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const prefix = normalizeHandle(query);
   const { people, isLoading, error, reload } = usePeopleSearch(prefix);
+  const suggestions = useFollowBackSuggestions();
 
   function renderEmptyState() {
     if (prefix && isLoading) return <SkeletonRows rowCount={3} />;
@@ -56,7 +59,7 @@ export function FindPeopleScreen({ navigation }) {
         title={prefix ? 'No handle starts like that.' : 'Who do you trade tips with?'}
         message={
           prefix
-            ? 'Handles have only letters, digits and _. Check the spelling, or send them your profile.'
+            ? 'Handles have only letters, digits and underscores. Check the spelling, or send them your profile.'
             : 'Type the start of their handle, or let them find you with your link or code.'
         }
         action={{
@@ -70,12 +73,22 @@ export function FindPeopleScreen({ navigation }) {
 
   return (
     <PeopleScreenLayout
-      title="Find people"
+      label="Your circle"
+      title="Find people."
+      accent="people."
       control={
         <SearchField label="Search by handle" value={query} onChangeText={setQuery} autoFocus />
       }
     >
-      <PersonList people={people} ListEmptyComponent={renderEmptyState()} />
+      {!prefix && suggestions.length > 0 ? (
+        <PersonList
+          people={suggestions}
+          ListHeaderComponent={<SectionHeader title="They follow you" />}
+          ListFooterComponent={renderEmptyState()}
+        />
+      ) : (
+        <PersonList people={people} ListEmptyComponent={renderEmptyState()} />
+      )}
     </PeopleScreenLayout>
   );
 }

@@ -1,20 +1,29 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
+import { ScreenIntro } from '../../components/ScreenIntro';
 import { TopBar } from '../../components/TopBar';
 import { SPACING } from '../../theme/metrics';
 
-/** A top bar and a fixed `control` above a list of people. */
-export function PeopleScreenLayout({ control, children, ...topBarProps }) {
+/** A top bar, a ScreenIntro and a fixed `control` above a list of people. */
+export function PeopleScreenLayout({ trailing, control, children, ...introProps }) {
   return (
     <Screen>
-      <TopBar {...topBarProps} />
-      <View style={styles.control}>{control}</View>
+      <TopBar trailing={trailing} />
+      <View style={styles.header}>
+        <ScreenIntro {...introProps} />
+        {control}
+      </View>
       {children}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  control: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.screen, paddingTop: SPACING.xs },
+  header: {
+    gap: SPACING.lg,
+    paddingBottom: SPACING.sm,
+    paddingHorizontal: SPACING.screen,
+    paddingTop: SPACING.md,
+  },
 });

@@ -1,26 +1,22 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PersonList } from './PersonList';
 import { EmptyState } from '../../components/EmptyState';
 import { PendingPullState } from '../../components/people/PendingPullState';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
-import { useAccount, useTables } from '../../hooks/useAccount';
+import { useTables } from '../../hooks/useAccount';
+import { useRelationRefresh } from '../../hooks/useRelationRefresh';
 import { listPeople } from '../../store/people';
 import { hasPulledRelations } from '../../store/relations';
 
 /** The people whose ids `selectUserIds` returns. `emptyState` holds EmptyState props. */
 export function RelationList({ selectUserIds, emptyState }) {
-  const { relations } = useAccount().sync.workers;
   const userIds = useTables(selectUserIds);
   const peopleTable = useTables((tables) => tables.people);
   const isEmpty = useTables(hasPulledRelations) && userIds.size === 0;
   const people = useMemo(() => listPeople(peopleTable, userIds), [peopleTable, userIds]);
-
-  // Relations have no listener, so a follower may have arrived since the last sync.
-  useEffect(() => {
-    relations.requestRun();
-  }, [relations]);
+  useRelationRefresh();
 
   return (
     <PersonList
@@ -38,5 +34,5 @@ export function RelationList({ selectUserIds, emptyState }) {
 }
 
 const styles = StyleSheet.create({
-  emptyState: { paddingBottom: 0, paddingTop: 72 },
+  emptyState: { paddingBottom: 0, paddingTop: 32 },
 });

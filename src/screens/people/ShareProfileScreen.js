@@ -40,7 +40,7 @@ export function ShareProfileScreen() {
       }
       contentStyle={styles.content}
     >
-      <ScreenIntro title="Share your profile." accent="profile." variant="subheadline">
+      <ScreenIntro label="Bring a friend in" title="Share your profile." accent="profile.">
         The code and the link open your profile on any phone that has Findling.
       </ScreenIntro>
       <Card style={styles.card}>
@@ -72,7 +72,7 @@ export function ShareProfileScreen() {
 
 function createStyles({ radii, spacing }) {
   return {
-    content: { gap: spacing.xl, paddingTop: spacing.sm },
+    content: { gap: spacing.xl, paddingTop: spacing.md },
     card: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
     identity: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, maxWidth: '100%' },
     names: { flexShrink: 1, gap: spacing.xxs },

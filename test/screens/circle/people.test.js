@@ -37,6 +37,16 @@ describe('Find people', () => {
     expect(await app.findByText('Collections are for followers.')).toBeOnTheScreen();
   });
 
+  test('suggests following a follower back', async () => {
+    const { ana, noor } = await createFollowingPhones();
+
+    const app = await searchPeople(noor, '');
+
+    expect(
+      await app.findByRole('button', { name: `Follow @${ana.user.handle}` }),
+    ).toBeOnTheScreen();
+  });
+
   test('finds nobody for text that cannot start a handle', async () => {
     const app = await searchPeople(await createSignedInPhone(), 'a/b c');
 

@@ -45,6 +45,15 @@ describe('publishing', () => {
     expect(await waitForNotes(app, phone)).toMatchObject([{ body: NOTE_BODY, itemId: item.id }]);
   });
 
+  test('links to the published note from the toast', async () => {
+    const { app } = await writeNote();
+    await app.pressButton('Publish');
+
+    await app.pressButton('View');
+
+    expect(await app.findByText(NOTE_BODY)).toBeOnTheScreen();
+  });
+
   test('acts once for a double tap', async () => {
     const { app, phone } = await writeNote();
     const publishButton = await app.findByRole('button', { name: 'Publish', disabled: false });
