@@ -29,7 +29,7 @@ export function CollectionCover({ items, totalCount = items.length, height = 164
       imageUri={imageUri}
       size={null}
       radius={0}
-      iconSize={index === 0 ? 36 : 20}
+      iconSize={index === 0 || totalCount === 2 ? 36 : 20}
       style={styles.cell}
     />
   ));

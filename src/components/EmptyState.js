@@ -5,12 +5,14 @@ import { Button } from './Button';
 import { Headline } from './Headline';
 import { Icon } from './Icon';
 import { Stamp } from './Stamp';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { SPACING } from '../theme/metrics';
 
 const LAYOUTS = {
   regular: { stampSize: 168, titleVariant: 'section', messageVariant: 'body', buttonSize: 'large' },
   compact: { stampSize: 80, titleVariant: 'title', messageVariant: 'caption', buttonSize: 'small' },
 };
+const SHORT_WINDOW_STAMP_SIZE = 128;
 
 /** Says why there is nothing to show and offers the next step. `action` holds Button props. */
 export function EmptyState({
@@ -27,11 +29,12 @@ export function EmptyState({
   const { stampSize, titleVariant, messageVariant, buttonSize } = isCompact
     ? LAYOUTS.compact
     : LAYOUTS.regular;
+  const size = useIsShortWindow() ? Math.min(stampSize, SHORT_WINDOW_STAMP_SIZE) : stampSize;
 
   return (
     <View style={[styles.container, isCompact ? styles.compact : styles.regular, style]}>
-      <Stamp text={stampText} size={stampSize}>
-        {icon && <Icon name={icon} size={stampSize * 0.3} tone="accent" />}
+      <Stamp text={stampText} size={size}>
+        {icon && <Icon name={icon} size={size * 0.3} tone="accent" />}
       </Stamp>
       <View style={[styles.texts, isCompact && styles.compactTexts]}>
         <Headline variant={titleVariant} accent={accent} isCentered>

@@ -50,8 +50,8 @@ export function CollectionChecklistSheet({ getRowProps, onCreate, onClose }) {
   return (
     <Sheet
       isOpen
-      title="Add to a collection"
-      accent="collection"
+      title="Add to a collection."
+      accent="collection."
       hasList={isSearchable}
       footer={<Button label="Done" onPress={() => onClose()} />}
       onClose={onClose}

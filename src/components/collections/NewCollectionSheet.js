@@ -15,8 +15,8 @@ export function NewCollectionSheet({ onSubmit, onClose }) {
   return (
     <Sheet
       isOpen
-      title="New collection"
-      accent="collection"
+      title="A new collection."
+      accent="collection."
       hasChanges={formState.isDirty}
       footer={<Button label="Create collection" isLoading={isSaving} onPress={submitForm} />}
       onClose={onClose}

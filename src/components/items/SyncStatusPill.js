@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { describeSyncStatus } from '../../domain/syncStatus';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useStyles } from '../../theme/useStyles';
 import { AppText } from '../AppText';
@@ -18,6 +19,9 @@ export function SyncStatusPill() {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const status = useSyncStatus();
+  // Three parts do not fit on one line at a width of 320 pt.
+  const shortLabel =
+    status.failedCount > 0 ? describeSyncStatus({ ...status, pendingCount: 0 }) : status.label;
 
   return (
     <Touchable
@@ -28,7 +32,7 @@ export function SyncStatusPill() {
       <View style={styles.pill}>
         <View style={[styles.dot, styles[selectTone(status)]]} />
         <AppText variant="label" tone="secondary" style={styles.label}>
-          {status.label}
+          {shortLabel}
         </AppText>
       </View>
     </Touchable>

@@ -5,16 +5,20 @@ import { SPACING } from '../../theme/metrics';
 import { Handle } from '../Handle';
 import { Headline } from '../Headline';
 
+const LONG_NAME_LENGTH = 16;
+
 /** The avatar, name and handle at the top of a profile. */
 export function PersonHeader({ person, avatarSize = 84, trailing, style }) {
+  const nameVariant = person.displayName.length > LONG_NAME_LENGTH ? 'section' : 'subheadline';
+
   return (
     <View style={[styles.header, style]}>
       <PersonAvatar person={person} size={avatarSize} />
       <View style={styles.names}>
-        <Headline variant="subheadline" numberOfLines={3}>
+        <Headline variant={nameVariant} numberOfLines={3}>
           {person.displayName}
         </Headline>
-        <Handle handle={person.handle} variant="label" />
+        <Handle handle={person.handle} variant="label" numberOfLines={1} />
       </View>
       {trailing}
     </View>

@@ -12,6 +12,7 @@ import { ScreenIntro } from '../../components/ScreenIntro';
 import { Stamp } from '../../components/Stamp';
 import { describeLoginError } from '../../domain/loginErrors';
 import { useAction } from '../../hooks/useAction';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOperatorLinks } from '../../hooks/useOperatorLinks';
 import { useRuntime } from '../../hooks/useRuntime';
 import { sendLoginCode } from '../../store/loginCodes';
@@ -24,6 +25,7 @@ const KEYBOARD_CLEARANCE = 150;
 
 export function SignInScreen({ navigation }) {
   const { backend } = useRuntime();
+  const stampSize = useIsShortWindow() ? 124 : 176;
   const operatorLinks = useOperatorLinks();
   const { control, handleSubmit, setError } = useForm({ resolver, defaultValues: { email: '' } });
 
@@ -40,7 +42,11 @@ export function SignInScreen({ navigation }) {
   return (
     <FormScreen bottomOffset={KEYBOARD_CLEARANCE}>
       <View style={styles.stamp}>
-        <Stamp text="Films · Books · Songs · Places · Tables" size={176} rotationDegrees={-8} />
+        <Stamp
+          text="Films · Books · Songs · Places · Tables"
+          size={stampSize}
+          rotationDegrees={-8}
+        />
       </View>
       <ScreenIntro label="Findling" title={'Keep what\nyou find.'} accent="find." variant="display">
         Save it the moment you see it. Share it with the few people whose taste you trust.
@@ -88,11 +94,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexGrow: 2,
     justifyContent: 'center',
-    paddingVertical: SPACING.xl,
+    paddingVertical: SPACING.md,
   },
   field: { marginBottom: 28, marginTop: SPACING.xl },
   tagline: { marginTop: SPACING.md },
-  legal: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: SPACING.xxl },
+  legal: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: SPACING.lg },
   links: {
     columnGap: SPACING.xl,
     flexDirection: 'row',

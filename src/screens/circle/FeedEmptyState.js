@@ -17,7 +17,7 @@ const NO_FOLLOWS_TEXTS = {
 const NO_ACTIVITY_TEXTS = {
   title: 'All quiet for now.',
   accent: 'quiet',
-  message: `Nobody you follow has shared anything in the last ${CIRCLE_WINDOW_DAYS} days.`,
+  message: `Finds from the people you follow show up here as they arrive, and stay for ${CIRCLE_WINDOW_DAYS} days.`,
 };
 
 function isFeedLoaded(tables) {

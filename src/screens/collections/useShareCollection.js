@@ -15,7 +15,7 @@ export function useShareCollection(collection, items) {
 
     const choice = await requestConfirmation({
       title: 'Share private saves too?',
-      message: `${describePrivateItems(privateItems)}. The text lists each save’s title, address and link.`,
+      message: `${describePrivateItems(privateItems)}. What you share includes each save’s title, address and link.`,
       confirmLabel: 'Leave out private saves',
       secondaryLabel: 'Include private saves',
     });

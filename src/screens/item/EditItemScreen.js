@@ -20,6 +20,7 @@ import { FormField } from '../../components/FormField';
 import { FormScreen } from '../../components/FormScreen';
 import { PrivacySwitch } from '../../components/items/PrivacySwitch';
 import { KindPicker } from '../../components/KindPicker';
+import { ScreenIntro } from '../../components/ScreenIntro';
 import { TopBar } from '../../components/TopBar';
 import { hasPin } from '../../domain/map/geodesy';
 import { SPACING } from '../../theme/metrics';
@@ -54,11 +55,8 @@ function ItemForm({ item, isDeleted }) {
   );
 
   return (
-    <FormScreen
-      header={<TopBar leading="close" title="Edit save" />}
-      footer={footer}
-      contentStyle={styles.form}
-    >
+    <FormScreen header={<TopBar leading="close" />} footer={footer} contentStyle={styles.form}>
+      <ScreenIntro title="Edit save." accent="save." />
       <Controller
         control={control}
         name="photoUri"
@@ -129,6 +127,6 @@ function ItemForm({ item, isDeleted }) {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: SPACING.xl, paddingTop: SPACING.sm },
+  form: { gap: SPACING.xl, paddingTop: SPACING.md },
   kindField: { gap: SPACING.xs },
 });

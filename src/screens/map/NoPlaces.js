@@ -69,5 +69,5 @@ export function NoPlaces({ state, isFiltered, onStateChange }) {
 
 const styles = StyleSheet.create({
   filtered: { alignItems: 'center', paddingTop: SPACING.xxl },
-  emptyState: { paddingTop: SPACING.sm },
+  emptyState: { gap: SPACING.md, paddingTop: SPACING.sm },
 });

@@ -54,5 +54,5 @@ export function AboutScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, paddingTop: SPACING.md },
+  content: { gap: SPACING.lg, paddingTop: SPACING.md },
 });

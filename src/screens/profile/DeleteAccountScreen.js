@@ -73,5 +73,5 @@ export function DeleteAccountScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, paddingTop: SPACING.md },
+  content: { gap: SPACING.lg, paddingTop: SPACING.md },
 });

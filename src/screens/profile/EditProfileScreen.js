@@ -7,7 +7,7 @@ export function EditProfileScreen() {
   const goBack = useGoBack();
 
   return (
-    <ProfileForm header={<TopBar />} submitLabel="Save" onSaved={goBack}>
+    <ProfileForm header={<TopBar leading="close" />} submitLabel="Save changes" onSaved={goBack}>
       <ScreenIntro label="What other people see" title="Edit your profile." accent="profile." />
     </ProfileForm>
   );

@@ -5,6 +5,8 @@ import { TITLE_MAX_LENGTH } from '../../../functions/shared/limits';
 import { TextField } from '../../components/TextField';
 import { Thumbnail } from '../../components/Thumbnail';
 
+const LONG_TITLE_LENGTH = 48;
+
 export function TitleRow({ values, imageUrl, photo, error, onChangeTitle, onRemovePhoto }) {
   const { kind, url, title, fallbackTitle, isKindCustom } = values;
   const isKindDetected = !isKindCustom && (kind !== 'link' || url !== null);
@@ -26,7 +28,7 @@ export function TitleRow({ values, imageUrl, photo, error, onChangeTitle, onRemo
         label={isKindDetected ? `Looks like a ${kind}` : 'Title'}
         labelTone={isKindDetected ? 'accent' : 'muted'}
         placeholder={fallbackTitle ? 'Give it a name' : 'What did you find?'}
-        variant="section"
+        variant={title.length > LONG_TITLE_LENGTH ? 'title' : 'section'}
         value={title}
         onChangeText={onChangeTitle}
         error={error}

@@ -29,7 +29,7 @@ describe('edit profile', () => {
     await app.pressButton('Edit profile');
 
     await app.enterText('Display name', 'Ana Ribeiro');
-    await app.pressButton('Save');
+    await app.pressButton('Save changes');
 
     expect(await app.findByRole('heading', { name: 'Ana Ribeiro' })).toBeOnTheScreen();
   });
@@ -39,7 +39,7 @@ describe('edit profile', () => {
     await app.pressButton('Edit profile');
 
     await app.enterText('Display name', 'a'.repeat(53));
-    await app.pressButton('Save');
+    await app.pressButton('Save changes');
 
     expect(await app.findByText('Keep it to 50 characters. That’s 3 over.')).toBeOnTheScreen();
     expect(app.getByLabelText('Display name')).toHaveDisplayValue('a'.repeat(53));
@@ -51,7 +51,7 @@ describe('edit profile', () => {
     await app.pressButton('Edit profile');
 
     await app.enterText('Handle', nextHandle);
-    await app.pressButton('Save');
+    await app.pressButton('Save changes');
     await app.findByText(`@${nextHandle}`);
 
     expect(await phone.account.backend.fetchRow('handles', phone.user.handle)).toBeNull();
@@ -64,7 +64,7 @@ describe('edit profile', () => {
 
     await app.pressButton('Add a photo');
     await app.findByText('Change photo');
-    await app.pressButton('Save');
+    await app.pressButton('Save changes');
 
     const profile = await waitForRow(
       secondPhone,

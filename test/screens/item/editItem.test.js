@@ -8,7 +8,7 @@ async function openEditItem(fields) {
   const detail = await openItemDetail(fields);
   await detail.app.pressButton('More');
   await detail.app.pressButton('Edit');
-  await detail.app.findByText('Edit save');
+  await detail.app.findByText('Edit save.');
   return detail;
 }
 
