@@ -6,6 +6,7 @@ import { getAuth, signInWithCustomToken } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 
 import { createPhoneProcess } from './phoneProcess';
+import { addStreamRecovery } from './streamRecovery';
 import { waitUntil } from './waitUntil';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/backend/settings';
 import { createLocalConfig } from '../../dev/localConfig';
@@ -33,7 +34,7 @@ export function createPhone() {
   const config = createLocalConfig({ host: LOOPBACK_HOST, ports: PORTS });
   const device = createFakeDevice();
   const appName = randomUUID();
-  const backend = createBackend({ config, device, appName });
+  const backend = addStreamRecovery(createBackend({ config, device, appName }), device.network);
   const phone = createPhoneProcess({ config, device, backend });
   // The Auth emulator accepts plain JSON as a custom token.
   phone.authenticate = (uid) =>
