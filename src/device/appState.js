@@ -9,7 +9,7 @@ function isActive() {
   return isForegroundState(AppState.currentState);
 }
 
-function subscribe(listener) {
+function subscribeToAppState(listener) {
   let wasActive = isActive();
   const subscription = AppState.addEventListener('change', (state) => {
     if (isForegroundState(state) === wasActive) return;
@@ -19,4 +19,4 @@ function subscribe(listener) {
   return () => subscription.remove();
 }
 
-export const appState = { isActive, subscribe };
+export const appState = { isActive, subscribe: subscribeToAppState };

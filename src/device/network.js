@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
-function subscribe(listener) {
+function subscribeToConnectivity(listener) {
   // `isConnected` is null while unknown; the next request then decides.
   return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
 }
@@ -8,5 +8,5 @@ function subscribe(listener) {
 export function createNetwork() {
   // The reachability probe would request a Google host every minute on iOS.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  return { subscribe };
+  return { subscribe: subscribeToConnectivity };
 }

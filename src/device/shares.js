@@ -46,7 +46,7 @@ async function deliverShare(value, listener) {
 }
 
 /** A share's `imageUris` are readable only until `listener` resolves. */
-function subscribe(listener) {
+function subscribeToShares(listener) {
   const subscriptions = [
     ShareIntentModule.addListener('onChange', ({ value }) =>
       deliverShare(value, listener).catch(logShareError),
@@ -66,4 +66,4 @@ async function shareText(text) {
   await Share.share({ message: text });
 }
 
-export const shares = { subscribe, returnToSourceApp, shareText };
+export const shares = { subscribe: subscribeToShares, returnToSourceApp, shareText };

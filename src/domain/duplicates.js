@@ -17,7 +17,7 @@ const TRACKING_PARAMETER_PATTERN = new RegExp(
 // A route or a map position selects content; a heading anchor or a text fragment does not.
 const ROUTE_FRAGMENT_PATTERN = /^!|^(?!:~:).*[/=]./;
 
-/** Sites that show one thing under many URLs. The first group is the id of that thing. */
+/** Sites that serve the same content under many URLs. Capture group 1 is the content id. */
 const CONTENT_ID_PATTERNS = Object.entries({
   amazon: /^amazon\.[a-z.]{2,6}\/(?:[^?]*\/)?(?:dp|gp\/product|gp\/aw\/d)\/([\dA-Z]{10})/,
   goodreads: /^goodreads\.com\/(?:\w\w\/)?book\/show\/(\d+)/,
@@ -64,7 +64,7 @@ function roundDegrees(degrees) {
   return Math.round(degrees / POSITION_STEP_DEGREES);
 }
 
-/** Returns a string that two saves of the same thing share, or null if `item` has no identity. */
+/** Returns a string that duplicate items share, or null if `item` has no identity. */
 export function getDuplicateKey({ kind, title, url, lat, lng, address }) {
   if (kind === 'photo') return null;
   if (url) return getUrlKey(url);

@@ -1,4 +1,4 @@
-/** Returns "Synced", or what stands in the way, such as "Offline · Pending 1". */
+/** Returns "Synced", or what blocks sync, such as "Offline · Pending 1". */
 export function describeSyncStatus({
   isOffline,
   isRestoring,

@@ -6,7 +6,7 @@ import { watchLocation } from '../store/locationWatch';
 
 const INITIAL_LOCATION = { status: 'checking', position: null };
 
-// The previous position stands while a new fix is awaited, so the map does not jump away and back.
+// The previous position is kept while a new fix is awaited, so the map does not jump away and back.
 function applyLocationUpdate(location, { status, position }) {
   return { status, position: status === 'granted' ? (position ?? location.position) : null };
 }

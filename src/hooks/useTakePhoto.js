@@ -7,12 +7,12 @@ export function useTakePhoto() {
   const requestConfirmation = useConfirm();
 
   async function offerSettings() {
-    const answer = await requestConfirmation({
+    const choice = await requestConfirmation({
       title: 'The camera is off for Findling',
       message: 'Allow it in Settings to take a photo.',
       confirmLabel: 'Open Settings',
     });
-    if (answer === 'confirm') await system.openSettings();
+    if (choice === 'confirm') await system.openSettings();
   }
 
   return async function takePhoto() {

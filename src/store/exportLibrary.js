@@ -29,7 +29,7 @@ async function readPhoto({ backend, device }, item, { isOffline, signal }) {
 async function writePhotos(account, writer, { items, onProgress, signal }) {
   const pathsByItemId = new Map();
   const missingPhotos = [];
-  // After one timeout, the remaining downloads are not each given their own.
+  // After one download finds the server unreachable, the others fail without a request.
   let isOffline = false;
   for (const [index, item] of items.entries()) {
     if (signal?.aborted) break;

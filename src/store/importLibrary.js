@@ -21,16 +21,16 @@ import {
 const ITEMS_PER_WRITE = 1000;
 const COLLECTIONS_PER_WRITE = 40;
 const PHOTO_BYTES_PER_WRITE = 8 * MEGABYTE;
-const PARSING_PROGRESS = 0.8;
+const PARSING_END_PROGRESS = 0.8;
 
 function* parseAndPlan({ database, device }, file) {
-  const parsedFile = yield* scaleProgress(parseImportFileInSteps(file), 0, PARSING_PROGRESS);
+  const parsedFile = yield* scaleProgress(parseImportFileInSteps(file), 0, PARSING_END_PROGRESS);
   const planSteps = planImport(parsedFile, {
     savedItems: listLiveRows(database.getTables().items),
     savedCollections: listLiveRows(database.getTables().collections),
     createId: device.createId,
   });
-  return { ...(yield* scaleProgress(planSteps, PARSING_PROGRESS, 1)), file };
+  return { ...(yield* scaleProgress(planSteps, PARSING_END_PROGRESS, 1)), file };
 }
 
 /**

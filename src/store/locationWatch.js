@@ -24,7 +24,7 @@ export function watchLocation({ location }, listener) {
     }
   }
 
-  // A native call that fails leaves the user with the same remedy as services that are off.
+  // A failed native call is reported as 'servicesOff', whose banner offers a retry.
   startWatching().catch((error) => {
     console.warn('Reading the location failed; reporting status servicesOff.', error);
     if (!isStopped) listener({ status: 'servicesOff', position: null });

@@ -6,7 +6,7 @@ import { createResavedItem } from '../domain/items';
 import { isLiveRow } from '../domain/rows';
 import { forEachInSteps, runStepsAsync } from '../domain/steps';
 
-/** Two items are the same thing if they share a key: a re-save has the id of its source. */
+/** Two items match if they share a key: a re-save has the id of its source. */
 function listMatchKeys(item) {
   return [item.id, item.originItemId, getDuplicateKey(item)].filter(Boolean);
 }

@@ -6,7 +6,7 @@ import { SPACING } from '../../theme/metrics';
 import { EmptyState } from '../EmptyState';
 import { SkeletonRows } from '../SkeletonRows';
 
-/** Stands in for `subject` ("Your circle") until sync has pulled it, and says what is in the way. */
+/** Replaces `subject` ("Your circle") until sync has pulled it, and says what blocks the pull. */
 export function PendingPullState({ subject }) {
   const navigation = useNavigation();
   const { isOffline, isSessionExpired, blockingError } = useSyncStatus();

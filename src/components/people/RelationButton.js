@@ -13,7 +13,7 @@ const BUTTON_PROPS = {
 
 const NOTIFICATION_PROMPT_KEY = 'hasPromptedForNotifications';
 
-/** The first follow on this phone is when notifications gain a use, so the prompt comes then. */
+/** Prompts at the first follow on this phone, because until then there is nothing to notify about. */
 async function followAndRequestNotifications(account, person) {
   const { database, device } = account;
   await followPerson(account, person);
@@ -30,21 +30,21 @@ export function RelationButton({ person, isInRow = false }) {
   const relation = useTables((tables) => selectRelation(tables, person.id));
 
   async function confirmUnfollow() {
-    const answer = await requestConfirmation({
+    const choice = await requestConfirmation({
       title: `Unfollow @${person.handle}?`,
       message: 'Their saves, places and notes leave your circle. What you saved from them stays.',
       confirmLabel: 'Unfollow',
     });
-    if (answer === 'confirm') await unfollowPerson(account, person.id);
+    if (choice === 'confirm') await unfollowPerson(account, person.id);
   }
 
   async function confirmUnblock() {
-    const answer = await requestConfirmation({
+    const choice = await requestConfirmation({
       title: `Unblock @${person.handle}?`,
       message: 'They’ll be able to follow you and message you again.',
       confirmLabel: 'Unblock',
     });
-    if (answer === 'confirm') await unblockPerson(account, person.id);
+    if (choice === 'confirm') await unblockPerson(account, person.id);
   }
 
   const actionsByRelation = {

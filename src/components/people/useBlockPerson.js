@@ -11,14 +11,14 @@ export function useBlockPerson() {
   const showToast = useToast();
 
   const [confirmBlock] = useAction(async (person) => {
-    const answer = await requestConfirmation({
+    const choice = await requestConfirmation({
       title: `Block @${person.handle}?`,
       message:
         'You’ll stop following each other, and they won’t see your saves or be able to message you. They aren’t told.',
       confirmLabel: 'Block',
       isDestructive: true,
     });
-    if (answer !== 'confirm') return false;
+    if (choice !== 'confirm') return false;
 
     await blockPerson(account, person);
     showToast({ message: `Blocked @${person.handle}` });

@@ -115,7 +115,7 @@ function finishList(state, { title, description = '', itemIds }, index) {
   });
 }
 
-/** Builds one item for each thing that the sources mention, and one collection for each list. */
+/** Builds one item for each duplicate key in `sources`, and one collection for each list. */
 export function* mergeSources(sources, chosenDateOrder) {
   const state = {
     draftsByKey: new Map(),

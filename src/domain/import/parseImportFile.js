@@ -7,7 +7,7 @@ import { readLibraryJson } from './readLibraryJson';
 import { readTextFile } from './readTextFile';
 import { runSteps, scaleProgress } from '../steps';
 
-const READING_PROGRESS = 0.3;
+const READING_END_PROGRESS = 0.3;
 
 function* readSources(file) {
   if (isArchive(file.bytes)) {
@@ -30,7 +30,7 @@ export function* parseImportFileInSteps(file) {
   const { sources, skippedFiles, photoEntriesByPath } = yield* scaleProgress(
     readSources(file),
     0,
-    READING_PROGRESS,
+    READING_END_PROGRESS,
   );
   if (sources.length === 0 && skippedFiles.length === 0) {
     throw createUnknownFormatError(file.fileName, explainUnknownFormat(file.bytes));
@@ -40,7 +40,7 @@ export function* parseImportFileInSteps(file) {
   const steps = librarySource
     ? readLibraryJson(librarySource.fileName, librarySource.library, photoEntriesByPath)
     : mergeSources(sources, file.dateOrder);
-  const result = yield* scaleProgress(steps, READING_PROGRESS, 1);
+  const result = yield* scaleProgress(steps, READING_END_PROGRESS, 1);
   return { ...result, skippedRows: [...skippedFiles, ...result.skippedRows] };
 }
 

@@ -64,7 +64,7 @@ export function* readArchive(file) {
     ? [libraryEntry]
     : entries.filter(({ path }) => hasTextExtension(path));
 
-  // One huge unrelated file, such as Takeout's location history, does not block the others.
+  // An oversized unrelated file, such as Takeout's location history, does not block the others.
   const readableEntries = textEntries.filter(({ sizeBytes }) => sizeBytes <= IMPORT_MAX_TEXT_BYTES);
   const textBytes = sumSizes(readableEntries.length > 0 ? readableEntries : textEntries);
   assertSizeWithinLimit(file.fileName, textBytes, IMPORT_MAX_TEXT_BYTES);

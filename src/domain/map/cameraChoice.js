@@ -47,8 +47,8 @@ export function getClusterCamera(places, currentZoom, viewport) {
 }
 
 /**
- * Chooses the view of one place's small map. A pin alone on the grid says nothing, so without
- * street tiles it shows the way from `position`, or else the region on the bundled tiles.
+ * Chooses the view of one place's small map. The grid gives a pin no context, so without
+ * street tiles the view includes `position`, or else shows the region on the bundled tiles.
  */
 export function choosePlaceCamera({ place, position, hasStreetTiles, viewport }) {
   if (hasStreetTiles) return centerCameraOn(place, PLACE_ZOOM, viewport);

@@ -14,19 +14,19 @@ function formatCountdown(remainingMs) {
 
 /** Counts down to `resendAt`, then offers a new code. */
 export function ResendButton({ resendAt, onPress, isLoading }) {
-  const [now, setNow] = useState(Date.now);
-  const isWaiting = now < resendAt;
+  const [nowMs, setNowMs] = useState(Date.now);
+  const isWaiting = nowMs < resendAt;
 
   useEffect(() => {
     if (!isWaiting) return undefined;
-    const timer = setInterval(() => setNow(Date.now()), TICK_INTERVAL_MS);
+    const timer = setInterval(() => setNowMs(Date.now()), TICK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isWaiting]);
 
   return (
     <View style={styles.row}>
       {isWaiting ? (
-        <AppText variant="label">{`Send a new code in ${formatCountdown(resendAt - now)}`}</AppText>
+        <AppText variant="label">{`Send a new code in ${formatCountdown(resendAt - nowMs)}`}</AppText>
       ) : (
         <Button
           label="Send a new code"

@@ -31,12 +31,12 @@ export function SelectionToolbar({ items, onDone }) {
   });
 
   async function confirmVisibility() {
-    const answer = await requestConfirmation({
+    const choice = await requestConfirmation({
       title: `Show ${countText} to followers?`,
       message: 'Everyone who follows you will be able to see what you selected.',
       confirmLabel: 'Show to followers',
     });
-    if (answer === 'confirm') await setPrivacy(false);
+    if (choice === 'confirm') await setPrivacy(false);
   }
 
   const [deleteSelection] = useAction(async () => {

@@ -33,7 +33,7 @@ export function useMapLayout() {
     handleViewportLayout(event);
   }
 
-  // What rests on the sheet follows it down, and is covered when it goes up.
+  // The controls above the sheet move down with it, and are covered when it expands.
   const peekPosition = viewport.height - peekHeight;
   const sheetPosition = useSharedValue(peekPosition);
   const followSheetStyle = useAnimatedStyle(() => ({

@@ -41,14 +41,14 @@ export function useTransferFlow() {
   }
 
   const [confirmUndo] = useAction(async (importId) => {
-    const answer = await requestConfirmation({
+    const choice = await requestConfirmation({
       title: 'Undo this import?',
       message:
         'The saves it added are deleted, with any changes you’ve made to them. Everything else stays.',
       confirmLabel: 'Undo import',
       isDestructive: true,
     });
-    if (answer !== 'confirm') return;
+    if (choice !== 'confirm') return;
     await runTask({ taskName: 'undo' }, async ({ onProgress }) => {
       await undoImport(account, importId, { onProgress });
       showToast({ message: 'Import undone' });
