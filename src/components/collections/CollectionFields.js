@@ -4,6 +4,7 @@ import { DESCRIPTION_MAX_LENGTH, TITLE_MAX_LENGTH } from '../../../functions/sha
 import { FormField } from '../FormField';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
+import { WRAPPING_LINE_PROPS } from '../wrappingLineProps';
 
 const VISIBILITY_OPTIONS = {
   private: { title: 'Private', subtitle: 'Only you', icon: 'lock-closed-outline' },
@@ -19,9 +20,7 @@ export function TitleField(fieldProps) {
       placeholder="A trip, a mood, a year…"
       variant="section"
       maxLength={TITLE_MAX_LENGTH}
-      multiline
-      submitBehavior="blurAndSubmit"
-      enterKeyHint="done"
+      {...WRAPPING_LINE_PROPS}
       {...fieldProps}
     />
   );

@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
-
 import { useTables } from '../../hooks/useAccount';
 import { selectPerson } from '../../store/selectors';
+import { HANDLE_STYLE } from '../Handle';
 import { TextSpan } from '../TextSpan';
 
 /** Returns the first finder as "@noor", "a former member", or "someone" until their profile loads. */
@@ -12,15 +11,14 @@ export function useCreditName({ originUserId }) {
 }
 
 /** An accented run of text that keeps its case inside an uppercase label. */
-export function CreditText({ style, ...textProps }) {
-  return <TextSpan tone="accent" style={[styles.credit, style]} {...textProps} />;
+export function CreditText(textProps) {
+  return <TextSpan tone="accent" style={HANDLE_STYLE} {...textProps} />;
 }
 
-/** The first finder of `item`, nested in an AppText. */
+/**
+ * The first finder of `item`, nested in an AppText. A row's `meta` uses CreditText instead, because
+ * joinTextContent cannot read the text that a component renders.
+ */
 export function CreditHandle({ item, ...textProps }) {
   return <CreditText {...textProps}>{useCreditName(item)}</CreditText>;
 }
-
-const styles = StyleSheet.create({
-  credit: { letterSpacing: 0.2, textTransform: 'none' },
-});

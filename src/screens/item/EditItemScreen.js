@@ -22,15 +22,9 @@ import { PrivacySwitch } from '../../components/items/PrivacySwitch';
 import { KindPicker } from '../../components/KindPicker';
 import { ScreenIntro } from '../../components/ScreenIntro';
 import { TopBar } from '../../components/TopBar';
+import { WRAPPING_LINE_PROPS } from '../../components/wrappingLineProps';
 import { hasPin } from '../../domain/map/geodesy';
 import { SPACING } from '../../theme/metrics';
-
-// Long text wraps, but the return key adds no line break.
-const WRAPPING_LINE_PROPS = {
-  multiline: true,
-  submitBehavior: 'blurAndSubmit',
-  enterKeyHint: 'done',
-};
 
 export function EditItemScreen({ route }) {
   const item = useItem(route.params.itemId);

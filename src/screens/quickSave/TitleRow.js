@@ -4,6 +4,7 @@ import { RemovablePhoto } from './PhotoStrip';
 import { TITLE_MAX_LENGTH } from '../../../functions/shared/limits';
 import { TextField } from '../../components/TextField';
 import { Thumbnail } from '../../components/Thumbnail';
+import { WRAPPING_LINE_PROPS } from '../../components/wrappingLineProps';
 
 const LONG_TITLE_LENGTH = 48;
 
@@ -33,9 +34,7 @@ export function TitleRow({ values, imageUrl, photo, error, onChangeTitle, onRemo
         onChangeText={onChangeTitle}
         error={error}
         maxLength={TITLE_MAX_LENGTH}
-        multiline
-        submitBehavior="blurAndSubmit"
-        enterKeyHint="done"
+        {...WRAPPING_LINE_PROPS}
         style={styles.field}
       />
     </View>
