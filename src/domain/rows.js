@@ -11,7 +11,7 @@ export const SYNCED_TABLE_NAMES = [
   'messages',
 ];
 
-export const MAX_PUSH_FAILURES = 5;
+const MAX_PUSH_FAILURES = 5;
 
 /** The edit time of a change that the app makes itself. Any edit by the user is later, and wins. */
 export const AUTOMATIC_EDIT_TIME = 0;
