@@ -2,11 +2,16 @@ import { pushRows } from './pushRows';
 import { createSyncTask } from './syncTask';
 import { isTransientError } from '../domain/errors';
 import { isAwaitingUpload } from '../domain/photos';
+import { listUnsyncedRows } from '../store/selectors';
 
 const ITEM_BATCH_SIZE = 100;
 
-function isReadyToPush(row) {
-  return !isAwaitingUpload(row);
+/** A message that is deferred after a refusal holds back the later ones of its conversation. */
+function isNextMessage(messageTable, message) {
+  const nextMessage = listUnsyncedRows(messageTable).find(
+    (row) => row.conversationId === message.conversationId && row.syncState === 'pending',
+  );
+  return message === nextMessage;
 }
 
 /** Consecutive items share a transaction. Other rows go singly, within the rules' access-call limit. */
@@ -18,7 +23,12 @@ function takeNextBatch(entries) {
 
 /** Sends the pending queue to the server. */
 export function createPushWorker(context) {
-  const { connection, pendingQueue } = context;
+  const { connection, database, pendingQueue } = context;
+
+  function isReadyToPush(row) {
+    if (row.conversationId) return isNextMessage(database.getTables().messages, row);
+    return !isAwaitingUpload(row);
+  }
 
   async function pushBatch(entries) {
     try {

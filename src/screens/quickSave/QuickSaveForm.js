@@ -30,7 +30,7 @@ function useDuplicateItem(itemId, { kind, title, url, lat, lng, address }) {
   return duplicateItem?.id === itemId ? null : duplicateItem;
 }
 
-export function QuickSaveForm({ onOpenItem, ...formOptions }) {
+export function QuickSaveForm({ isOpen = true, onOpenItem, ...formOptions }) {
   const {
     form,
     values,
@@ -57,7 +57,7 @@ export function QuickSaveForm({ onOpenItem, ...formOptions }) {
 
   return (
     <Sheet
-      isOpen
+      isOpen={isOpen}
       title="Quick save."
       accent="save."
       hasChanges={hasContent(form)}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { QuickSaveForm } from './QuickSaveForm';
 import { useRecoveredDraft } from './useRecoveredDraft';
@@ -14,10 +15,12 @@ import { listLiveRows } from '../../store/selectors';
 /** Long enough to see the stamp before the app that shared returns. */
 const RETURN_DELAY_MS = 700;
 
-/** Returns the newest draft. One that a crash left behind after its save is skipped. */
-function useNextDraft() {
+/** Returns the drafts, newest first. One that a crash left behind after its save is skipped. */
+function useDrafts() {
   const draftTable = useStore(useRuntime().deviceDatabase.store, (tables) => tables.drafts);
-  return useTables((tables) => listLiveRows(draftTable).find(({ id }) => !tables.items.has(id)));
+  return useTables(
+    useShallow((tables) => listLiveRows(draftTable).filter(({ id }) => !tables.items.has(id))),
+  );
 }
 
 function useShareErrorToast() {
@@ -37,7 +40,7 @@ export function QuickSaveSheet({ isOpen, onClose }) {
   const runtime = useRuntime();
   const navigation = useNavigation();
   const showToast = useToast();
-  const draft = useNextDraft();
+  const drafts = useDrafts();
   const [recoveredDraft, clearRecoveredDraft] = useRecoveredDraft();
   useShareErrorToast();
 
@@ -71,15 +74,17 @@ export function QuickSaveSheet({ isOpen, onClose }) {
           onOpenItem={openItem}
         />
       )}
-      {draft && (
+      {/* An earlier draft stays mounted, so that it keeps what was typed into it. */}
+      {drafts.map((draft, index) => (
         <QuickSaveForm
           key={draft.id}
+          isOpen={index === 0}
           draft={draft}
           onClose={() => deleteDraft(runtime, draft.id)}
           onSaved={confirmSharedSave}
           onOpenItem={openItem}
         />
-      )}
+      ))}
     </>
   );
 }

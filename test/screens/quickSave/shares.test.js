@@ -52,6 +52,18 @@ describe('a share', () => {
     expect(app.queryByLabelText('Link or text')).toBeNull();
   });
 
+  test('keeps its typed comment while a later share is saved', async () => {
+    const { phone, app } = await shareIntoRunningApp({ text: SONG_URL });
+    await app.enterText('Comment', 'For the drive');
+    await phone.device.shares.receiveShare({ text: 'https://example.org/essay' });
+    await app.findByDisplayValue('https://example.org/essay');
+
+    await app.pressButton('Save');
+    await app.findByDisplayValue(SONG_URL);
+
+    expect(app.getByLabelText('Comment')).toHaveDisplayValue('For the drive');
+  });
+
   test('of three photos becomes three items', async () => {
     const { phone, app } = await shareIntoRunningApp({ imageUris: PHOTO_URIS });
 
@@ -98,6 +110,20 @@ describe('a share', () => {
     await submitQuickSave({ phone, app });
 
     expect(await waitUntil(() => phone.device.shares.returnCount)).toBe(1);
+  });
+
+  test('keeps the photos of stored items when it is discarded after a partial save', async () => {
+    const { phone, app } = await shareIntoRunningApp({ imageUris: PHOTO_URIS });
+    await app.findByLabelText('Link or text');
+    const [draft] = phone.runtime.deviceDatabase.getTables().drafts.values();
+    const { id, path } = draft.photos[1];
+    await saveItems(phone.account, [{ id, kind: 'photo', title: 'Tiles', localImagePath: path }]);
+
+    await app.pressButton('Close');
+    await app.pressButton('Discard');
+    await waitUntil(() => phone.device.photos.bytesByPath.size < PHOTO_URIS.length);
+
+    expect([...phone.device.photos.bytesByPath.keys()]).toEqual([path]);
   });
 
   test('leaves no draft or photo behind when it is discarded', async () => {

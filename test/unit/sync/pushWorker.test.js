@@ -1,7 +1,9 @@
 import { COLLECTION_MAX_ENTRIES } from '../../../functions/shared/limits';
 import { BackendError } from '../../../src/domain/errors';
 import { addToCollection, saveCollection, updateCollection } from '../../../src/store/collections';
+import { openConversation } from '../../../src/store/conversations';
 import { deleteItems, saveItems, updateItems } from '../../../src/store/items';
+import { sendMessage } from '../../../src/store/messages';
 import { UNDO_PERIOD_MS } from '../../../src/store/undo';
 import { discardFailedRow } from '../../../src/store/unsyncedRows';
 import { REQUEST_TIMEOUT_MS } from '../../../src/sync/connection';
@@ -46,6 +48,20 @@ describe('order', () => {
     await advanceUntilSettled();
 
     expect(batches.flat()).toEqual(['older', 'newer', 'imported']);
+  });
+
+  test('of a conversation’s messages survives a refusal', async () => {
+    const phone = await createMemoryPhone();
+    const createMessage = jest.fn().mockRejectedValueOnce(new BackendError('refused'));
+    phone.link.backend.createMessage = createMessage;
+    const conversationId = await openConversation(phone.account, { id: 'note', authorId: 'noor' });
+
+    await sendMessage(phone.account, conversationId, 'First');
+    await sendMessage(phone.account, conversationId, 'Second');
+    await advanceUntilSettled();
+
+    const sentBodies = createMessage.mock.calls.map(([{ message }]) => message.body);
+    expect(sentBodies).toEqual(['First', 'First', 'Second']);
   });
 
   test('puts 100 items in a transaction', async () => {
