@@ -8,7 +8,7 @@ import { LOOPBACK_HOST, PORTS, ROOT_DIRECTORY } from '../backend/settings.js';
 import { openLoopbackPage } from '../chromium.js';
 import { CONDITIONS_STORAGE_KEY } from '../preview/conditions.mjs';
 import { PEOPLE } from '../seed/data/people.mjs';
-import { copyAccount, createNewcomer } from '../seed/seed.mjs';
+import { createNewcomer } from '../seed/seed.mjs';
 
 const THEMES = ['dark', 'light'];
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
@@ -55,11 +55,11 @@ function collectPageErrors(page) {
   return messages;
 }
 
-async function resolvePerson({ login, hasFreshAccount }) {
+async function resolvePerson({ login }) {
   if (!login) return null;
   if (login === 'newcomer') return createNewcomer();
   if (!PEOPLE[login]) throw new Error(`login "${login}" is not one of ${Object.keys(PEOPLE)}.`);
-  return hasFreshAccount ? copyAccount(login) : PEOPLE[login];
+  return PEOPLE[login];
 }
 
 async function prepareScene(page, scene) {

@@ -10,8 +10,8 @@ function listRowKeys(documents, actorId) {
 }
 
 /**
- * Fills the feed of `person` with the triggers' own code. The emulator delivers the seed's events
- * one at a time, and none of them gives a copied account the notes that existed before it.
+ * Fills the feed of `person` with the triggers' own code, so that it is complete when seeding ends.
+ * The emulator delivers the seed's events later, one at a time.
  */
 export async function writeFeedRows(firestore, { people, documents, person }) {
   for (const followee of person.follows) {

@@ -9,8 +9,7 @@ import { PEOPLE } from './data/people.mjs';
 import { writeFeedRows } from './feedRows.mjs';
 import { storeArtwork } from './images.mjs';
 import { buildLibraryDocuments } from './libraryDocuments.mjs';
-import { HANDLE_MAX_LENGTH } from '../../functions/shared/limits.js';
-import { ADMIN_ENVIRONMENT, LOOPBACK_HOST, PORTS, PROJECT_ID } from '../backend/settings.js';
+import { ADMIN_ENVIRONMENT, PORTS, PROJECT_ID } from '../backend/settings.js';
 import { createLocalConfig } from '../localConfig.js';
 
 // Set here, so that no caller can seed anything but the emulators.
@@ -58,28 +57,6 @@ export async function seedAccounts({ host }) {
   for (const person of Object.values(PEOPLE)) {
     await writeFeedRows(firestore, { people: PEOPLE, documents, person });
   }
-}
-
-/** Writes a copy of the seeded account `name` under a new id, email and handle, and returns it. */
-export async function copyAccount(name) {
-  const { userId, email, handle } = PEOPLE[name];
-  const suffix = createUniqueSuffix();
-  const person = {
-    ...PEOPLE[name],
-    userId: `${userId}-${suffix}`,
-    email: email.replace('@', `.${suffix}@`),
-    handle: handle.slice(0, HANDLE_MAX_LENGTH - suffix.length) + suffix,
-  };
-
-  const now = new Date();
-  const people = { ...PEOPLE, [name]: person };
-  const documents = buildDocuments({ people, now });
-  const seededPaths = new Set(buildDocuments({ people: PEOPLE, now }).map(({ path }) => path));
-  const newDocuments = documents.filter(({ path }) => !seededPaths.has(path));
-  await createAuthUser(person);
-  await writeDocuments(newDocuments, LOOPBACK_HOST);
-  await writeFeedRows(firestore, { people, documents, person });
-  return person;
 }
 
 /** Creates an Auth user who has no profile yet, and returns it. */
