@@ -1,5 +1,5 @@
 /** A request to this URL fails with a network error, without opening a connection. */
-const UNREACHABLE_URL = 'blob:airplane-mode';
+const UNREACHABLE_URL = `blob:${window.location.origin}/airplane-mode`;
 
 /** Bundled assets and local files stay readable in airplane mode, as on a phone. */
 function isRemoteUrl(url) {

@@ -61,8 +61,8 @@ export const scenes = [
     login: 'ana',
     async prepare({ tapControl }) {
       await tapControl('Show as grid');
-      await tapControl('Link');
-      await tapControl('Not yet');
+      await tapControl('Film');
+      await tapControl('Not watched');
     },
   },
   { name: 'library-selection', login: 'ana', isNarrowToo: true, prepare: selectTwoItems },
@@ -72,6 +72,16 @@ export const scenes = [
     async prepare(helpers) {
       await helpers.tapControl('Show as grid');
       await selectTwoItems(helpers);
+    },
+  },
+  {
+    name: 'library-saved-while-scrolled',
+    login: 'ana',
+    async prepare({ receiveShare, scrollDown, setConditions, tapControl }) {
+      await setConditions({ isAirplaneMode: true });
+      await scrollDown(900);
+      await receiveShare({ text: 'https://letterboxd.com/film/fallen-leaves/' });
+      await tapControl('Save');
     },
   },
   {

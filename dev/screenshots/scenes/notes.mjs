@@ -216,6 +216,7 @@ const settingsScenes = ['granted', 'askable', 'blocked'].map((notificationPermis
 }));
 
 export const scenes = [
+  { name: 'notes-composer-no-followers', login: 'empty', prepare: openComposer },
   ...composerScenes,
   ...myNotesScenes,
   ...listScenes,

@@ -171,6 +171,6 @@ export const scenes = [
       'Choose a file',
       createUpload('findling-library.json', JSON.stringify(library)),
     );
-    await waitForText('Share what was shared');
+    await waitForText('Restore who sees what');
   }),
 ];
