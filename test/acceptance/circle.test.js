@@ -1,3 +1,4 @@
+import { deleteAccountCompletely } from '../support/accountDeletion';
 import {
   BOOK_FIELDS,
   createFollowingPhones,
@@ -76,7 +77,7 @@ describe('check 6: the first finder', () => {
     await saveFromCircle(anaApp);
     await openOwnCopy(anaApp);
 
-    await noor.runtime.session.deleteAccount();
+    await deleteAccountCompletely(noor);
 
     expect(await anaApp.findByText('First found by a former member')).toBeOnTheScreen();
   });

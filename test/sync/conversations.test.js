@@ -8,6 +8,7 @@ import { sendMessage } from '../../src/store/messages';
 import { unfollowPerson } from '../../src/store/relations';
 import { CONVERSATION_PAGE_SIZE } from '../../src/sync/conversations/conversationListWorker';
 import { LIVE_THREAD_PAGE_SIZE, THREAD_PAGE_SIZE } from '../../src/sync/conversations/threadPages';
+import { deleteAccountCompletely } from '../support/accountDeletion';
 import { openAdminProject } from '../support/adminProject';
 import { BOOK_FIELDS, createFollowingPhones } from '../support/circle';
 import {
@@ -49,11 +50,6 @@ function seedConversations({ authorPhone, replierPhone }, conversationCount) {
     return [`conversations/${conversation.noteId}_${conversation.replierId}`, conversation];
   });
   return project.seedDocuments(Object.fromEntries(entries));
-}
-
-async function deleteAccountWithConversation(phone, conversationId) {
-  await phone.runtime.session.deleteAccount();
-  await waitUntil(async () => !(await project.readDocument(`conversations/${conversationId}`)));
 }
 
 async function reconnectAndSync(phone) {
@@ -239,7 +235,7 @@ describe('an account deletion', () => {
       const phones = await createConversationPhones();
       const otherPhone = phones[otherName];
       otherPhone.device.appState.setActive(false);
-      await deleteAccountWithConversation(phones[deletedName], phones.conversationId);
+      await deleteAccountCompletely(phones[deletedName]);
 
       await otherPhone.account.sync.syncNow();
 
@@ -256,7 +252,7 @@ describe('an account deletion', () => {
     await seedConversations({ authorPhone: noor, replierPhone: teo }, CONVERSATION_PAGE_SIZE);
     noor.device.appState.setActive(false);
     await noor.account.sync.syncNow();
-    await deleteAccountWithConversation(ana, conversationId);
+    await deleteAccountCompletely(ana);
 
     await noor.account.sync.syncNow();
 
@@ -268,7 +264,7 @@ describe('an account deletion', () => {
     ana.device.network.setConnected(false);
     await sendMessage(ana.account, conversationId, 'Are you there?');
     const [item] = await saveItems(ana.account, [BOOK_FIELDS]);
-    await deleteAccountWithConversation(noor, conversationId);
+    await deleteAccountCompletely(noor);
 
     await reconnectAndSync(ana);
 

@@ -4,6 +4,7 @@ import {
   LIVE_THREAD_PAGE_SIZE,
   THREAD_PAGE_SIZE,
 } from '../../../src/sync/conversations/threadPages';
+import { deleteAccountCompletely } from '../../support/accountDeletion';
 import {
   createFollowingPhones,
   publishDeletion,
@@ -123,7 +124,7 @@ describe('reading a thread', () => {
     const { ana, noor } = await createConversationPhones();
     const app = await renderThread(ana);
 
-    await noor.runtime.session.deleteAccount();
+    await deleteAccountCompletely(noor);
 
     expect(
       await app.findByRole('heading', { name: 'This conversation has ended.' }),
