@@ -5,14 +5,14 @@ import { SPACING } from '../theme/metrics';
 import { useStyles } from '../theme/useStyles';
 
 /** The bar at the bottom of a screen. It clears the home indicator and moves up with the keyboard. */
-export function ScreenFooter(viewProps) {
+export function ScreenFooter({ hasFade = false, ...viewProps }) {
   const styles = useStyles(createStyles);
   const paddingBottom = useBottomPadding();
 
   return (
     <KeyboardStickyView
       offset={{ opened: paddingBottom - SPACING.md }}
-      style={[styles.footer, { paddingBottom }]}
+      style={[styles.footer, hasFade && styles.fade, { paddingBottom }]}
       {...viewProps}
     />
   );
@@ -22,11 +22,10 @@ function createStyles({ colors, spacing }) {
   return {
     footer: {
       backgroundColor: colors.background,
-      // Fades the content that scrolls under the footer.
-      boxShadow: `0 -7px 8px ${colors.background}`,
       gap: spacing.sm,
       paddingHorizontal: spacing.screen,
       paddingTop: spacing.md,
     },
+    fade: { boxShadow: `0 -7px 8px ${colors.background}` },
   };
 }

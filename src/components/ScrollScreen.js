@@ -32,7 +32,11 @@ export function ScrollScreen({
         ]}
         {...scrollViewProps}
       />
-      {footer && <ScreenFooter onLayout={onFooterLayout}>{footer}</ScreenFooter>}
+      {footer && (
+        <ScreenFooter hasFade onLayout={onFooterLayout}>
+          {footer}
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

@@ -28,6 +28,7 @@ export function SafetyMenu({ person, target, ...buttonProps }) {
         {...buttonProps}
       />
       <ActionMenu
+        title={person?.displayName}
         isOpen={openSheetName === 'menu'}
         onClose={closeSheet}
         actions={[

@@ -121,6 +121,6 @@ function ItemForm({ item, isDeleted }) {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: SPACING.xl, paddingTop: SPACING.md },
+  form: { gap: SPACING.lg, paddingTop: SPACING.md },
   kindField: { gap: SPACING.xs },
 });

@@ -77,6 +77,7 @@ export function NoteComposerScreen({ navigation, route }) {
       contentStyle={styles.content}
     >
       <ScreenIntro label="To everyone who follows you" title="Write a note." accent="note." />
+      <NoFollowersNotice />
       <AppTextInput
         label="Note"
         placeholder="What’s worth passing on?"
@@ -92,7 +93,6 @@ export function NoteComposerScreen({ navigation, route }) {
         characterCount={form.body.trim().length}
         hasError={Boolean(form.bodyError)}
       />
-      <NoFollowersNotice />
     </FormScreen>
   );
 }

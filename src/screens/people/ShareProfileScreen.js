@@ -13,6 +13,7 @@ import { buildProfileUrl } from '../../domain/deepLinks';
 import { useAccount, useRow } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useCopyLink } from '../../hooks/useCopyText';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { LIGHT_COLORS } from '../../theme/colors';
 import { useStyles } from '../../theme/useStyles';
 
@@ -22,6 +23,7 @@ export function ShareProfileScreen() {
   const styles = useStyles(createStyles);
   const { device, userId } = useAccount();
   const profile = useRow('profile', userId);
+  const headlineVariant = useIsShortWindow() ? 'subheadline' : 'headline';
   const profileUrl = buildProfileUrl(profile.handle);
 
   const [shareLink] = useAction(() =>
@@ -40,7 +42,12 @@ export function ShareProfileScreen() {
       }
       contentStyle={styles.content}
     >
-      <ScreenIntro label="Bring a friend in" title="Share your profile." accent="profile.">
+      <ScreenIntro
+        label="Bring a friend in"
+        title="Share your profile."
+        accent="profile."
+        variant={headlineVariant}
+      >
         The code and the link open your profile on any phone that has Findling.
       </ScreenIntro>
       <Card style={styles.card}>
@@ -73,7 +80,7 @@ export function ShareProfileScreen() {
 function createStyles({ radii, spacing }) {
   return {
     content: { gap: spacing.xl, paddingTop: spacing.md },
-    card: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
+    card: { alignItems: 'center', gap: spacing.lg },
     identity: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, maxWidth: '100%' },
     names: { flexShrink: 1, gap: spacing.xxs },
     // Scanners need dark modules inside a light margin, in both themes.

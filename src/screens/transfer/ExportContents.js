@@ -48,7 +48,8 @@ export function ExportContents({ isLibraryEmpty }) {
     return (
       <EmptyState
         icon="archive-outline"
-        title="Nothing to export yet"
+        title="Nothing to export yet."
+        accent="yet."
         message="Once you’ve saved something, you can take it with you from here."
         style={styles.empty}
       />

@@ -82,7 +82,7 @@ export function ImportPreview({ plan, pickedFile, actions }) {
         {hasVisibleRows ? (
           <SwitchRow
             icon={shouldRestoreVisibility ? 'lock-open-outline' : 'lock-closed-outline'}
-            title="Share what was shared"
+            title="Restore who sees what"
             subtitle={
               shouldRestoreVisibility
                 ? 'Followers can see what wasn’t private. Nothing is posted to Circle.'

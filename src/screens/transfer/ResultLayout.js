@@ -47,7 +47,7 @@ export function ResultLayout({ omissionsTitle, omissions, footer, onClose, child
           </View>
         }
       />
-      <ScreenFooter>{footer}</ScreenFooter>
+      <ScreenFooter hasFade>{footer}</ScreenFooter>
     </Screen>
   );
 }

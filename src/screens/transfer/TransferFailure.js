@@ -20,22 +20,22 @@ function describeFailure({ taskName, error, pickedFile, actions }) {
   }
   const failuresByTaskName = {
     read: {
-      title: 'Can’t read that file',
+      title: 'Can’t read that file.',
       outcome: 'Your library hasn’t changed.',
       buttons: [{ label: 'Choose another file', onPress: actions.chooseFile }],
     },
     import: {
-      title: 'The import stopped',
+      title: 'The import stopped.',
       outcome: 'What’s in so far stays, and won’t be added twice.',
       buttons: [{ label: 'Try again', onPress: () => actions.previewFile(pickedFile) }],
     },
     undo: {
-      title: 'The undo stopped',
+      title: 'The undo stopped.',
       outcome: 'The import is still listed, so you can undo the rest.',
       buttons: [{ label: 'Back to your imports', onPress: actions.closeStage }],
     },
     export: {
-      title: 'The export stopped',
+      title: 'The export stopped.',
       outcome: 'Your library hasn’t changed.',
       buttons: [{ label: 'Try again', onPress: actions.exportArchive }],
     },

@@ -93,7 +93,7 @@ describe('import', () => {
     await saveItems(oldAccount, [FILM_FIELDS]);
     await chooseFile(await exportFile(oldAccount));
 
-    await pressControl('Share what was shared', 'switch');
+    await pressControl('Restore who sees what', 'switch');
     await confirmImport();
 
     expect(listRows(account, 'items')).toMatchObject([{ isPrivate: false }]);
