@@ -6,12 +6,15 @@ const POLL_INTERVAL_MS = 20;
 export const WAIT_TIMEOUT_MS = Number(process.env.FINDLING_WAIT_TIMEOUT_MS ?? 45_000);
 
 /** Polls `readValue` until it returns a truthy value, and returns that value. */
-export async function waitUntil(readValue, { timeoutMs = WAIT_TIMEOUT_MS } = {}) {
+export async function waitUntil(
+  readValue,
+  { timeoutMs = WAIT_TIMEOUT_MS, intervalMs = POLL_INTERVAL_MS } = {},
+) {
   const deadline = performance.now() + timeoutMs;
   while (performance.now() < deadline) {
     const value = await readValue();
     if (value) return value;
-    await delay(POLL_INTERVAL_MS);
+    await delay(intervalMs);
   }
   throw new Error(`Condition was not met within ${timeoutMs} ms: ${readValue}`);
 }
