@@ -12,7 +12,7 @@ const RUN_COUNT = Number(process.env.FINDLING_EMULATOR_FAULT_RUNS ?? 3);
 const SEED = Number(process.env.FINDLING_FAULT_SEED ?? 1);
 const PAUSE_STEP_MS = 60;
 
-async function createWorld() {
+async function createEnvironment() {
   const ownerPhone = await createSignedInPhone();
   const followerPhone = await createSignedInPhone({ displayName: 'Noor' });
   const phones = [ownerPhone, await createSecondPhone(ownerPhone.user), followerPhone];
@@ -49,10 +49,10 @@ const sequences = fc.sample(sequenceArbitrary, { numRuns: RUN_COUNT, seed: SEED,
 test.each(sequences.map((commands) => [commands]))(
   'fault sequence %# ends consistent on the emulators',
   async (commands) => {
-    const world = await createWorld();
+    const environment = await createEnvironment();
 
-    const model = await runSequence(world, commands);
+    const model = await runSequence(environment, commands);
 
-    await expectConsistentState(world.phones, model);
+    await expectConsistentState(environment.phones, model);
   },
 );

@@ -12,7 +12,7 @@ const PAUSES_MS = [0, 0, 700, 5000, 20_000];
 
 jest.useFakeTimers();
 
-async function createWorld() {
+async function createEnvironment() {
   const server = createMemoryServer();
   server.commitRows('follows', [{ id: 'noor_ana', ...buildFollow('noor', 'ana') }]);
   const phones = await Promise.all(
@@ -34,11 +34,11 @@ test(
   async () => {
     await fc.assert(
       fc.asyncProperty(sequenceArbitrary, async (commands) => {
-        const world = await createWorld();
+        const environment = await createEnvironment();
         try {
-          await expectConsistentState(world.phones, await runSequence(world, commands));
+          await expectConsistentState(environment.phones, await runSequence(environment, commands));
         } finally {
-          await Promise.all(world.phones.map((phone) => phone.close()));
+          await Promise.all(environment.phones.map((phone) => phone.close()));
         }
       }),
       { numRuns: RUN_COUNT, seed: SEED },
