@@ -6,9 +6,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { ErrorBoundary } from './components/ErrorBoundary';
-import { ErrorState } from './components/ErrorState';
-import { Screen } from './components/Screen';
+import { Screen } from './components/layout/Screen';
+import { ErrorBoundary } from './components/status/ErrorBoundary';
+import { ErrorState } from './components/status/ErrorState';
 import { usePreference } from './hooks/usePreference';
 import { RuntimeContext, useDevice, useRuntime } from './hooks/useRuntime';
 import { RootNavigator } from './navigation/RootNavigator';

@@ -9,7 +9,7 @@ import {
   SIGNED_OUT_ROUTES,
 } from './routes';
 import { Stack } from './Stack';
-import { useDismissOverlays } from '../components/Overlay';
+import { useDismissOverlays } from '../components/overlays/Overlay';
 import { useAccount, useTables } from '../hooks/useAccount';
 
 function useAccountRoutes() {

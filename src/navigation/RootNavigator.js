@@ -5,7 +5,7 @@ import { AccountNavigator } from './AccountNavigator';
 import { SIGNED_OUT_ROUTES } from './routes';
 import { Stack } from './Stack';
 import { useLinkedRoute } from './useLinkedRoute';
-import { OverlayProvider } from '../components/OverlayProvider';
+import { OverlayProvider } from '../components/overlays/OverlayProvider';
 import { AccountContext } from '../hooks/useAccount';
 import { useRuntime } from '../hooks/useRuntime';
 import { useTheme } from '../theme/ThemeProvider';

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 
-import { TabBar } from '../components/TabBar';
+import { TabBar } from '../components/layout/TabBar';
 import { useHasUnreadConversations } from '../hooks/useHasUnreadConversations';
 import { CircleScreen } from '../screens/circle/CircleScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';

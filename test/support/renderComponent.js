@@ -3,8 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { OverlayProvider } from '../../src/components/OverlayProvider';
-import { Screen } from '../../src/components/Screen';
+import { Screen } from '../../src/components/layout/Screen';
+import { OverlayProvider } from '../../src/components/overlays/OverlayProvider';
 
 const Stack = createNativeStackNavigator();
 

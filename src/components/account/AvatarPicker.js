@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { usePickPhoto } from '../../hooks/usePickPhoto';
 import { useStyles } from '../../theme/useStyles';
-import { Avatar } from '../Avatar';
-import { Icon } from '../Icon';
-import { PHOTO_PREVIEW_SIZE, PhotoField } from '../PhotoField';
+import { PHOTO_PREVIEW_SIZE, PhotoField } from '../forms/PhotoField';
+import { Avatar } from '../graphics/Avatar';
+import { Icon } from '../graphics/Icon';
 
 /** `onChange` receives the URI of the picked photo, or null when the photo is removed. */
 export function AvatarPicker({ imageUri, name, onChange }) {

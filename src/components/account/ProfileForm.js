@@ -12,9 +12,9 @@ import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { HandleTakenError, saveProfile } from '../../store/profile';
 import { SPACING } from '../../theme/metrics';
-import { Button } from '../Button';
-import { FormField } from '../FormField';
-import { FormScreen } from '../FormScreen';
+import { Button } from '../controls/Button';
+import { FormField } from '../forms/FormField';
+import { FormScreen } from '../layout/FormScreen';
 import { getAvatarUri } from '../people/PersonAvatar';
 
 const resolver = standardSchemaResolver(

@@ -7,11 +7,11 @@ import { searchRows } from '../../domain/search';
 import { useTables } from '../../hooks/useAccount';
 import { listLiveRows } from '../../store/selectors';
 import { SPACING } from '../../theme/metrics';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { SearchField } from '../SearchField';
-import { Sheet } from '../Sheet';
-import { SheetList } from '../SheetList';
+import { Button } from '../controls/Button';
+import { SearchField } from '../forms/SearchField';
+import { Sheet } from '../overlays/Sheet';
+import { SheetList } from '../overlays/SheetList';
+import { EmptyState } from '../status/EmptyState';
 
 const SEARCH_MIN_COLLECTION_COUNT = 7;
 

@@ -1,10 +1,10 @@
 import { useController } from 'react-hook-form';
 
 import { DESCRIPTION_MAX_LENGTH, TITLE_MAX_LENGTH } from '../../../functions/shared/limits';
-import { FormField } from '../FormField';
-import { ListGroup } from '../ListGroup';
-import { ListRow } from '../ListRow';
-import { WRAPPING_LINE_PROPS } from '../wrappingLineProps';
+import { FormField } from '../forms/FormField';
+import { WRAPPING_LINE_PROPS } from '../forms/wrappingLineProps';
+import { ListGroup } from '../lists/ListGroup';
+import { ListRow } from '../lists/ListRow';
 
 const VISIBILITY_OPTIONS = {
   private: { title: 'Private', subtitle: 'Only you', icon: 'lock-closed-outline' },

@@ -1,11 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { CollectionCover } from './CollectionCover';
 import { useCoverThumbnails } from './useCoverThumbnails';
 import { SPACING } from '../../theme/metrics';
-import { CollectionCover } from '../CollectionCover';
-import { ImageFade } from '../ImageFade';
-import { ScreenIntro } from '../ScreenIntro';
-import { StatusBarScrim } from '../StatusBarScrim';
+import { ImageFade } from '../graphics/ImageFade';
+import { StatusBarScrim } from '../graphics/StatusBarScrim';
+import { ScreenIntro } from '../layout/ScreenIntro';
 
 const COVER_HEIGHT_RATIO = 0.33;
 const HEADLINE_MAX_LENGTH = 48;

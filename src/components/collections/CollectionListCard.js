@@ -1,7 +1,7 @@
+import { CollectionCard } from './CollectionCard';
 import { useCoverThumbnails } from './useCoverThumbnails';
 import { formatCollectionSummary } from '../../domain/collectionText';
 import { listCollectionItems } from '../../store/selectors';
-import { CollectionCard } from '../CollectionCard';
 
 /** The card of `collection`, whose entries are rows of `itemTable`. `meta` overrides its summary. */
 export function CollectionListCard({ collection, itemTable, ...cardProps }) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { isPlaceKind } from '../../../functions/shared/kinds';
-import { Button } from '../Button';
+import { Button } from '../controls/Button';
 
 /** Opens the Map tab on the collection. It renders nothing unless one of `items` is a place. */
 export function CollectionMapButton({ collectionId, items, style }) {

@@ -4,9 +4,9 @@ import { formatCollectionSummary } from '../../domain/collectionText';
 import { useTables } from '../../hooks/useAccount';
 import { useDevice } from '../../hooks/useRuntime';
 import { listCollectionItems } from '../../store/selectors';
-import { IconThumbnail } from '../IconThumbnail';
+import { IconThumbnail } from '../graphics/IconThumbnail';
 import { getThumbnail } from '../items/useThumbnail';
-import { MediaRow } from '../MediaRow';
+import { MediaRow } from '../lists/MediaRow';
 
 /** One of the user's collections as a MediaRow, with the thumbnail of its first item. */
 export function CollectionRow({ collection, ...mediaRowProps }) {

@@ -4,8 +4,8 @@ import { TitleField, VisibilityField } from './CollectionFields';
 import { useCollectionForm } from './useCollectionForm';
 import { useAction } from '../../hooks/useAction';
 import { SPACING } from '../../theme/metrics';
-import { Button } from '../Button';
-import { Sheet } from '../Sheet';
+import { Button } from '../controls/Button';
+import { Sheet } from '../overlays/Sheet';
 
 /** The short form of a new collection, open while mounted. It awaits `onSubmit(fields)`. */
 export function NewCollectionSheet({ onSubmit, onClose }) {

@@ -1,5 +1,5 @@
+import { COVER_CELL_COUNT } from './CollectionCover';
 import { useDevice } from '../../hooks/useRuntime';
-import { COVER_CELL_COUNT } from '../CollectionCover';
 import { getThumbnail } from '../items/useThumbnail';
 
 /** Returns the `items` prop of a CollectionCover. */

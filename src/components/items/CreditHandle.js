@@ -1,7 +1,7 @@
 import { useTables } from '../../hooks/useAccount';
 import { selectPerson } from '../../store/selectors';
-import { HANDLE_STYLE } from '../Handle';
-import { TextSpan } from '../TextSpan';
+import { HANDLE_STYLE } from '../text/Handle';
+import { TextSpan } from '../text/TextSpan';
 
 /** Returns the first finder as "@noor", "a former member", or "someone" until their profile loads. */
 export function useCreditName({ originUserId }) {

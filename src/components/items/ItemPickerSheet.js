@@ -11,11 +11,11 @@ import { useStableCallback } from '../../hooks/useStableCallback';
 import { listLiveRows } from '../../store/selectors';
 import { KIND_LABELS } from '../../theme/kinds';
 import { SPACING } from '../../theme/metrics';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { SearchField } from '../SearchField';
-import { Sheet } from '../Sheet';
-import { SheetList } from '../SheetList';
+import { Button } from '../controls/Button';
+import { SearchField } from '../forms/SearchField';
+import { Sheet } from '../overlays/Sheet';
+import { SheetList } from '../overlays/SheetList';
+import { EmptyState } from '../status/EmptyState';
 
 /**
  * Picks one of the user's items, or several with `isMultiple`. The sheet awaits `onPick(itemIds)` and

@@ -9,7 +9,7 @@ import { isFoundByOther } from '../../domain/items';
 import { getDoneLabel, getHostLabel } from '../../domain/itemText';
 import { formatRelativeDay } from '../../domain/timeLabels';
 import { KIND_LABELS } from '../../theme/kinds';
-import { MediaRow } from '../MediaRow';
+import { MediaRow } from '../lists/MediaRow';
 
 function renderMeta(item, creditName) {
   const detail = isFoundByOther(item) ? (

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { getDoneLabel } from '../../domain/itemText';
 import { useRetryRow } from '../../hooks/useFailedRow';
 import { SPACING } from '../../theme/metrics';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
+import { IconButton } from '../controls/IconButton';
+import { Icon } from '../graphics/Icon';
 
 /** The private, done and pending marks of `item`, and a retry button once its push has failed. */
 export function ItemStatus({ item, iconSize = 18 }) {

@@ -1,4 +1,4 @@
-import { SwitchRow } from '../SwitchRow';
+import { SwitchRow } from '../lists/SwitchRow';
 
 /** The "Keep private" switch of one item. */
 export function PrivacySwitch({ isPrivate, onChange }) {

@@ -5,7 +5,7 @@ import { getScaleBar } from '../../domain/map/scaleBar';
 import { isWorldZoom } from '../../domain/map/tileLayers';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useStyles } from '../../theme/useStyles';
-import { AppText } from '../AppText';
+import { AppText } from '../text/AppText';
 
 const WORLD_TILES_ATTRIBUTION = 'Natural Earth · GeoNames';
 

@@ -9,12 +9,12 @@ import { formatCoordinates, formatDecimalCoordinates } from '../../domain/map/fo
 import { hasPin } from '../../domain/map/geodesy';
 import { useCopyText } from '../../hooks/useCopyText';
 import { SPACING } from '../../theme/metrics';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Divider } from '../Divider';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
+import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
+import { Icon } from '../graphics/Icon';
+import { Card } from '../layout/Card';
+import { Divider } from '../layout/Divider';
+import { AppText } from '../text/AppText';
 
 /** Where a place is, for Item detail. With `isOwn` it also lets the user set or move the pin. */
 export function PlaceMapCard({ item, isOwn }) {

@@ -10,7 +10,7 @@ import { useLocation } from '../../hooks/useLocation';
 import { useRuntime } from '../../hooks/useRuntime';
 import { SPACING } from '../../theme/metrics';
 import { useStyles } from '../../theme/useStyles';
-import { Touchable } from '../Touchable';
+import { Touchable } from '../controls/Touchable';
 
 const HEIGHT_POINTS = 176;
 

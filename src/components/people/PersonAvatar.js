@@ -1,6 +1,6 @@
 import { getThumbnailUrl } from '../../../functions/shared/mediaUrls';
 import { useDevice } from '../../hooks/useRuntime';
-import { Avatar } from '../Avatar';
+import { Avatar } from '../graphics/Avatar';
 import { getImageUri } from '../items/useThumbnail';
 
 /** Returns the URI of the profile's full-size avatar, or null. A copy on this phone is preferred. */

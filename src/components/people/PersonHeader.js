@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { PersonAvatar } from './PersonAvatar';
 import { SPACING } from '../../theme/metrics';
-import { Handle } from '../Handle';
-import { Headline } from '../Headline';
+import { Handle } from '../text/Handle';
+import { Headline } from '../text/Headline';
 
 const LONG_NAME_LENGTH = 16;
 

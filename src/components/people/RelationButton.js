@@ -3,7 +3,7 @@ import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { followPerson, selectRelation, unblockPerson, unfollowPerson } from '../../store/relations';
 import { selectValue, writeValue } from '../../store/values';
-import { Button } from '../Button';
+import { Button } from '../controls/Button';
 
 const BUTTON_PROPS = {
   none: { label: 'Follow', icon: 'add', variant: 'primary' },

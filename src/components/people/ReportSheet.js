@@ -10,13 +10,13 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useToast } from '../../hooks/useToast';
 import { SPACING } from '../../theme/metrics';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { FieldMessage } from '../FieldMessage';
-import { FormField } from '../FormField';
-import { ListGroup } from '../ListGroup';
-import { ListRow } from '../ListRow';
-import { Sheet } from '../Sheet';
+import { Button } from '../controls/Button';
+import { FieldMessage } from '../forms/FieldMessage';
+import { FormField } from '../forms/FormField';
+import { ListGroup } from '../lists/ListGroup';
+import { ListRow } from '../lists/ListRow';
+import { Sheet } from '../overlays/Sheet';
+import { AppText } from '../text/AppText';
 
 const REASON_LABELS = {
   spam: 'Spam or a scam',

@@ -5,8 +5,8 @@ import { useAction } from '../../hooks/useAction';
 import { useIsInLibrary } from '../../hooks/useIsInLibrary';
 import { useToast } from '../../hooks/useToast';
 import { resaveItem } from '../../store/resaves';
-import { Button } from '../Button';
-import { IconButton } from '../IconButton';
+import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
 
 const UNSAVED_PROPS = { label: 'Save to my library', icon: 'bookmark-outline' };
 const SAVED_PROPS = { label: 'In your library', icon: 'bookmark' };

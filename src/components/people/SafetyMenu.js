@@ -4,8 +4,8 @@ import { ReportSheet } from './ReportSheet';
 import { useBlockPerson } from './useBlockPerson';
 import { useTables } from '../../hooks/useAccount';
 import { selectBlockedIds } from '../../store/relations';
-import { ActionMenu } from '../ActionMenu';
-import { IconButton } from '../IconButton';
+import { IconButton } from '../controls/IconButton';
+import { ActionMenu } from '../overlays/ActionMenu';
 
 /** A button whose menu reports `target` (as in ReportSheet) or blocks `person`. */
 export function SafetyMenu({ person, target, ...buttonProps }) {

@@ -1,7 +1,7 @@
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import { Button } from '../../components/controls/Button';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { EmptyState } from '../../components/status/EmptyState';
+import { ErrorState } from '../../components/status/ErrorState';
 import { describeError } from '../../domain/errors';
 import { useAccount } from '../../hooks/useAccount';
 import { useSignOut } from '../../hooks/useSignOut';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { LOGIN_CODE_LENGTH } from '../../../functions/shared/limits';
-import { AppText } from '../../components/AppText';
-import { AppTextInput } from '../../components/AppTextInput';
+import { AppTextInput } from '../../components/forms/AppTextInput';
+import { AppText } from '../../components/text/AppText';
 import { useStyles } from '../../theme/useStyles';
 
 const DIGIT_INDEXES = [...Array(LOGIN_CODE_LENGTH).keys()];

@@ -1,7 +1,7 @@
 import { ProfileForm } from '../../components/account/ProfileForm';
-import { Button } from '../../components/Button';
-import { ScreenIntro } from '../../components/ScreenIntro';
-import { TopBar } from '../../components/TopBar';
+import { Button } from '../../components/controls/Button';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
+import { TopBar } from '../../components/layout/TopBar';
 import { useAction } from '../../hooks/useAction';
 import { useRuntime } from '../../hooks/useRuntime';
 

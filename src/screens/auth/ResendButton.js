@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
+import { AppText } from '../../components/text/AppText';
 import { SIZES } from '../../theme/metrics';
 
 const TICK_INTERVAL_MS = 1000;

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 
 import { emailSchema } from '../../../functions/shared/schemas';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { FormField } from '../../components/FormField';
-import { FormScreen } from '../../components/FormScreen';
-import { ScreenIntro } from '../../components/ScreenIntro';
-import { Stamp } from '../../components/Stamp';
+import { Button } from '../../components/controls/Button';
+import { FormField } from '../../components/forms/FormField';
+import { Stamp } from '../../components/graphics/Stamp';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
+import { AppText } from '../../components/text/AppText';
 import { describeLoginError } from '../../domain/loginErrors';
 import { useAction } from '../../hooks/useAction';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';

@@ -1,8 +1,8 @@
 import { FeedList } from './FeedList';
 import { CIRCLE_WINDOW_DAYS } from '../../../functions/shared/limits';
-import { IconButton } from '../../components/IconButton';
-import { Screen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import { IconButton } from '../../components/controls/IconButton';
+import { Screen } from '../../components/layout/Screen';
+import { TabHeader } from '../../components/layout/TabHeader';
 import { useHasUnreadConversations } from '../../hooks/useHasUnreadConversations';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 

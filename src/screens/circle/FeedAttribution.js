@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Handle } from '../../components/Handle';
+import { Touchable } from '../../components/controls/Touchable';
 import { PersonAvatar } from '../../components/people/PersonAvatar';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/text/AppText';
+import { Handle } from '../../components/text/Handle';
 import { formatShortTime } from '../../domain/timeLabels';
 import { useRow } from '../../hooks/useAccount';
 import { SPACING } from '../../theme/metrics';

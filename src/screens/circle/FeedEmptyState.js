@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { CIRCLE_WINDOW_DAYS } from '../../../functions/shared/limits';
-import { EmptyState } from '../../components/EmptyState';
-import { PendingPullState } from '../../components/people/PendingPullState';
+import { EmptyState } from '../../components/status/EmptyState';
+import { PendingPullState } from '../../components/status/PendingPullState';
 import { useTables } from '../../hooks/useAccount';
 import { FEED_CURSOR_ID } from '../../store/feed';
 import { hasPulledFollowees, selectFolloweeIds } from '../../store/relations';

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { SkeletonRows } from '../../components/SkeletonRows';
+import { Button } from '../../components/controls/Button';
+import { Banner } from '../../components/status/Banner';
+import { EmptyState } from '../../components/status/EmptyState';
+import { SkeletonRows } from '../../components/status/SkeletonRows';
 import { useRow } from '../../hooks/useAccount';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { FEED_CURSOR_ID } from '../../store/feed';

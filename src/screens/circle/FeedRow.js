@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { FeedAttribution } from './FeedAttribution';
 import { NoteRow } from './NoteRow';
-import { IconThumbnail } from '../../components/IconThumbnail';
-import { MediaRow } from '../../components/MediaRow';
+import { IconThumbnail } from '../../components/graphics/IconThumbnail';
+import { MediaRow } from '../../components/lists/MediaRow';
 import { SharedItemRow } from '../../components/people/SharedItemRow';
 import { isLatestChangeAnAddition } from '../../domain/feed';
 import { useRow, useTables } from '../../hooks/useAccount';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/controls/Touchable';
+import { Icon } from '../../components/graphics/Icon';
+import { AppText } from '../../components/text/AppText';
 import { useStyles } from '../../theme/useStyles';
 
 export function NotePrompt() {

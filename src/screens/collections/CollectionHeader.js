@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { CollectionSyncNotice } from './CollectionSyncNotice';
-import { Button } from '../../components/Button';
 import { CollectionHero } from '../../components/collections/CollectionHero';
 import { CollectionMapButton } from '../../components/collections/CollectionMapButton';
-import { EmptyState } from '../../components/EmptyState';
-import { SectionHeader } from '../../components/SectionHeader';
+import { Button } from '../../components/controls/Button';
+import { SectionHeader } from '../../components/lists/SectionHeader';
+import { EmptyState } from '../../components/status/EmptyState';
 import { isHiddenEntry, isVisibleToFollowers } from '../../domain/collections';
 import { formatCount } from '../../domain/formatCount';
 import { useSyncStatus } from '../../hooks/useSyncStatus';

@@ -2,10 +2,10 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { memo, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { AppList } from '../../components/AppList';
 import { CollectionListCard } from '../../components/collections/CollectionListCard';
-import { EmptyState } from '../../components/EmptyState';
-import { SkeletonRows } from '../../components/SkeletonRows';
+import { AppList } from '../../components/lists/AppList';
+import { EmptyState } from '../../components/status/EmptyState';
+import { SkeletonRows } from '../../components/status/SkeletonRows';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useTablesWhileFocused } from '../../hooks/useTablesWhileFocused';
 import { listLiveRows } from '../../store/selectors';

@@ -1,5 +1,5 @@
-import { Banner } from '../../components/Banner';
-import { FailedRowBanner } from '../../components/FailedRowBanner';
+import { Banner } from '../../components/status/Banner';
+import { FailedRowBanner } from '../../components/status/FailedRowBanner';
 import { describeExcessEntries } from '../../domain/collections';
 
 /** Says why the collection cannot be pushed, and what to do. `onEdit` shows the remove buttons. */

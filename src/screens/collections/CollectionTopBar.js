@@ -4,9 +4,9 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useShareCollection } from './useShareCollection';
-import { ActionMenu } from '../../components/ActionMenu';
 import { useHeroCoverHeight } from '../../components/collections/CollectionHero';
-import { HeroTopBar } from '../../components/HeroTopBar';
+import { HeroTopBar } from '../../components/layout/HeroTopBar';
+import { ActionMenu } from '../../components/overlays/ActionMenu';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useGoBack } from '../../hooks/useGoBack';

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components/Button';
 import {
   DescriptionField,
   TitleField,
@@ -8,9 +7,10 @@ import {
 } from '../../components/collections/CollectionFields';
 import { useCollectionForm } from '../../components/collections/useCollectionForm';
 import { useConfirmSharing } from '../../components/collections/useConfirmSharing';
-import { FormScreen } from '../../components/FormScreen';
-import { ScreenIntro } from '../../components/ScreenIntro';
-import { TopBar } from '../../components/TopBar';
+import { Button } from '../../components/controls/Button';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
+import { TopBar } from '../../components/layout/TopBar';
 import { useAccount, useRow } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';

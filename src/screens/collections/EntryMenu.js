@@ -1,4 +1,4 @@
-import { ActionMenu } from '../../components/ActionMenu';
+import { ActionMenu } from '../../components/overlays/ActionMenu';
 import { isHiddenEntry } from '../../domain/collections';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';

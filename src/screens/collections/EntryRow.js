@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/controls/IconButton';
 import { CreditText, useCreditName } from '../../components/items/CreditHandle';
 import { ItemRow } from '../../components/items/ItemRow';
 import { ItemStatus } from '../../components/items/ItemStatus';
-import { TextSpan } from '../../components/TextSpan';
+import { TextSpan } from '../../components/text/TextSpan';
 import { formatEntryNumber } from '../../domain/collectionText';
 import { isFoundByOther } from '../../domain/items';
 import { useDevice } from '../../hooks/useRuntime';

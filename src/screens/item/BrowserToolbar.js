@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/controls/IconButton';
 import { useAction } from '../../hooks/useAction';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useCopyLink } from '../../hooks/useCopyText';

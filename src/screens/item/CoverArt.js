@@ -4,8 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer } from 'react-native-zoom-toolkit';
 
-import { ImageFade } from '../../components/ImageFade';
-import { StatusBarScrim } from '../../components/StatusBarScrim';
+import { ImageFade } from '../../components/graphics/ImageFade';
+import { StatusBarScrim } from '../../components/graphics/StatusBarScrim';
 import { SIZES, SPACING } from '../../theme/metrics';
 import { useStyles } from '../../theme/useStyles';
 

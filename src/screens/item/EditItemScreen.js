@@ -12,17 +12,17 @@ import {
   COMMENT_MAX_LENGTH,
   TITLE_MAX_LENGTH,
 } from '../../../functions/shared/limits';
-import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { FieldMessage } from '../../components/FieldMessage';
-import { FormField } from '../../components/FormField';
-import { FormScreen } from '../../components/FormScreen';
+import { Button } from '../../components/controls/Button';
+import { FieldMessage } from '../../components/forms/FieldMessage';
+import { FormField } from '../../components/forms/FormField';
+import { WRAPPING_LINE_PROPS } from '../../components/forms/wrappingLineProps';
+import { KindPicker } from '../../components/items/KindPicker';
 import { PrivacySwitch } from '../../components/items/PrivacySwitch';
-import { KindPicker } from '../../components/KindPicker';
-import { ScreenIntro } from '../../components/ScreenIntro';
-import { TopBar } from '../../components/TopBar';
-import { WRAPPING_LINE_PROPS } from '../../components/wrappingLineProps';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
+import { TopBar } from '../../components/layout/TopBar';
+import { Banner } from '../../components/status/Banner';
+import { AppText } from '../../components/text/AppText';
 import { hasPin } from '../../domain/map/geodesy';
 import { SPACING } from '../../theme/metrics';
 

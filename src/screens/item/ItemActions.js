@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { CollectItemsSheet } from '../../components/collections/CollectItemsSheet';
+import { Button } from '../../components/controls/Button';
 import { DONE_LABELS } from '../../domain/itemText';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';

@@ -1,4 +1,4 @@
-import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { UnavailableScreen } from '../../components/status/UnavailableScreen';
 
 /** Replaces any screen of an item that is no longer on this phone. */
 export function ItemGoneScreen() {

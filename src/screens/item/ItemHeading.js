@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Headline } from '../../components/Headline';
+import { Touchable } from '../../components/controls/Touchable';
+import { Stamp } from '../../components/graphics/Stamp';
 import { CreditHandle, useCreditName } from '../../components/items/CreditHandle';
 import { PersonAvatar } from '../../components/people/PersonAvatar';
-import { Stamp } from '../../components/Stamp';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/text/AppText';
+import { Headline } from '../../components/text/Headline';
 import { formatRelativeDay, formatShortDate } from '../../domain/timeLabels';
 import { useAccount, useTables } from '../../hooks/useAccount';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
 
 import { CoverArt } from './CoverArt';
-import { ImageFade } from '../../components/ImageFade';
-import { ImageWithFallback } from '../../components/ImageWithFallback';
+import { Touchable } from '../../components/controls/Touchable';
+import { ImageFade } from '../../components/graphics/ImageFade';
+import { ImageWithFallback } from '../../components/graphics/ImageWithFallback';
+import { StatusBarScrim } from '../../components/graphics/StatusBarScrim';
+import { Thumbnail } from '../../components/graphics/Thumbnail';
 import { getImageUri, useThumbnail } from '../../components/items/useThumbnail';
-import { StatusBarScrim } from '../../components/StatusBarScrim';
-import { Thumbnail } from '../../components/Thumbnail';
-import { Touchable } from '../../components/Touchable';
 import { useDevice } from '../../hooks/useRuntime';
 
 /** Kinds whose image has lettering, which a crop would cut. */

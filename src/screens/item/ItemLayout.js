@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ItemHeading } from './ItemHeading';
 import { ItemHero, useItemHeroHeight } from './ItemHero';
-import { ActionMenu } from '../../components/ActionMenu';
-import { AppText } from '../../components/AppText';
-import { HeroTopBar } from '../../components/HeroTopBar';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import { HeroTopBar } from '../../components/layout/HeroTopBar';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { ActionMenu } from '../../components/overlays/ActionMenu';
+import { AppText } from '../../components/text/AppText';
 import { formatItemShareText } from '../../domain/itemText';
 import { useAction } from '../../hooks/useAction';
 import { useHeroScroll } from '../../hooks/useHeroScroll';

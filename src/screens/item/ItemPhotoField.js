@@ -1,5 +1,5 @@
-import { PHOTO_PREVIEW_SIZE, PhotoField } from '../../components/PhotoField';
-import { Thumbnail } from '../../components/Thumbnail';
+import { PHOTO_PREVIEW_SIZE, PhotoField } from '../../components/forms/PhotoField';
+import { Thumbnail } from '../../components/graphics/Thumbnail';
 import { usePickPhoto } from '../../hooks/usePickPhoto';
 import { useTakePhoto } from '../../hooks/useTakePhoto';
 import { RADII } from '../../theme/metrics';

@@ -1,5 +1,5 @@
-import { Banner } from '../../components/Banner';
-import { FailedRowBanner } from '../../components/FailedRowBanner';
+import { Banner } from '../../components/status/Banner';
+import { FailedRowBanner } from '../../components/status/FailedRowBanner';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 
 export function FailedItemNotice({ item }) {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useOpenLink } from './useOpenLink';
 import { isPlaceKind } from '../../../functions/shared/kinds';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { useOpenInMaps } from '../../components/map/useOpenInMaps';
 import { SPACING } from '../../theme/metrics';
 

@@ -8,10 +8,10 @@ import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { ItemGoneScreen } from './ItemGoneScreen';
 import { useItem } from './useItem';
-import { ErrorState } from '../../components/ErrorState';
 import { getImageUri } from '../../components/items/useThumbnail';
-import { Screen } from '../../components/Screen';
-import { TopBar } from '../../components/TopBar';
+import { Screen } from '../../components/layout/Screen';
+import { TopBar } from '../../components/layout/TopBar';
+import { ErrorState } from '../../components/status/ErrorState';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useDevice } from '../../hooks/useRuntime';
 import { DARK_COLORS } from '../../theme/colors';

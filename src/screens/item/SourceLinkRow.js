@@ -1,5 +1,5 @@
 import { useOpenLink } from './useOpenLink';
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/lists/ListRow';
 import { getHostLabel } from '../../domain/itemText';
 
 export function SourceLinkRow({ url }) {

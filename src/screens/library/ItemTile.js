@@ -1,14 +1,14 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { SelectionMark } from '../../components/controls/SelectionMark';
+import { Touchable } from '../../components/controls/Touchable';
+import { Icon } from '../../components/graphics/Icon';
+import { Thumbnail } from '../../components/graphics/Thumbnail';
 import { CreditHandle } from '../../components/items/CreditHandle';
 import { ItemStatus } from '../../components/items/ItemStatus';
 import { useLinkInspection } from '../../components/items/useLinkInspection';
 import { useThumbnail } from '../../components/items/useThumbnail';
-import { SelectionMark } from '../../components/SelectionMark';
-import { Thumbnail } from '../../components/Thumbnail';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/text/AppText';
 import { isFoundByOther } from '../../domain/items';
 import { formatRelativeDay } from '../../domain/timeLabels';
 import { KIND_ICONS, KIND_LABELS } from '../../theme/kinds';

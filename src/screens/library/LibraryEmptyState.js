@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { shortenText } from '../../../functions/shared/text';
-import { EmptyState } from '../../components/EmptyState';
-import { SkeletonRows } from '../../components/SkeletonRows';
+import { EmptyState } from '../../components/status/EmptyState';
+import { SkeletonRows } from '../../components/status/SkeletonRows';
 import { formatCount } from '../../domain/formatCount';
 import { EMPTY_LIBRARY_FILTER, hasSearchQuery } from '../../domain/library';
 import { useSyncStatus } from '../../hooks/useSyncStatus';

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { LIBRARY_KINDS } from '../../../functions/shared/kinds';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
-import { IconButton } from '../../components/IconButton';
-import { SearchField } from '../../components/SearchField';
+import { Chip } from '../../components/controls/Chip';
+import { ChipRow } from '../../components/controls/ChipRow';
+import { IconButton } from '../../components/controls/IconButton';
+import { SearchField } from '../../components/forms/SearchField';
 import { DONE_LABELS } from '../../domain/itemText';
 import { hasSearchQuery } from '../../domain/library';
 import { useAction } from '../../hooks/useAction';

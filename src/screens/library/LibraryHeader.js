@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
-import { SyncStatusPill } from '../../components/items/SyncStatusPill';
-import { TabHeader } from '../../components/TabHeader';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { TabHeader } from '../../components/layout/TabHeader';
+import { SyncStatusPill } from '../../components/status/SyncStatusPill';
 import { formatCount } from '../../domain/formatCount';
 import { useTablesWhileFocused } from '../../hooks/useTablesWhileFocused';
 import { selectLibraryItems } from '../../store/library';

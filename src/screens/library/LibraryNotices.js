@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
-import { Card } from '../../components/Card';
-import { ProgressBar } from '../../components/ProgressBar';
+import { Card } from '../../components/layout/Card';
+import { Banner } from '../../components/status/Banner';
+import { ProgressBar } from '../../components/status/ProgressBar';
+import { AppText } from '../../components/text/AppText';
 import { describeError } from '../../domain/errors';
 import { formatCount } from '../../domain/formatCount';
 import { useAccount, useTables } from '../../hooks/useAccount';

@@ -5,8 +5,8 @@ import { CollectionsHeader, SavesHeader, SelectionHeader } from './LibraryHeader
 import { SavesView } from './SavesView';
 import { SelectionToolbar } from './SelectionToolbar';
 import { useItemSelection } from './useItemSelection';
-import { Screen } from '../../components/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { Screen } from '../../components/layout/Screen';
 import { SPACING } from '../../theme/metrics';
 import { CollectionList } from '../collections/CollectionList';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { SectionHeader } from '../../components/SectionHeader';
+import { Button } from '../../components/controls/Button';
+import { SectionHeader } from '../../components/lists/SectionHeader';
 import { formatCount } from '../../domain/formatCount';
 import { SIZES, SPACING } from '../../theme/metrics';
 

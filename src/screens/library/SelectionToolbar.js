@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { CollectItemsSheet } from '../../components/collections/CollectItemsSheet';
-import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/controls/Touchable';
+import { Icon } from '../../components/graphics/Icon';
 import { useDeleteItems } from '../../components/items/useDeleteItems';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/text/AppText';
 import { formatCount } from '../../domain/formatCount';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
+import { Icon } from '../../components/graphics/Icon';
 import { MARKER_LAYOUT, PIN_ICONS } from '../../domain/map/markerLayout';
 import { MAP_COLORS } from '../../theme/mapColors';
 import { useStyles } from '../../theme/useStyles';

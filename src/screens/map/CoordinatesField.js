@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { parseSharedText } from '../../../functions/shared/parseSharedText';
-import { FieldMessage } from '../../components/FieldMessage';
-import { PillField } from '../../components/PillField';
+import { FieldMessage } from '../../components/forms/FieldMessage';
+import { PillField } from '../../components/forms/PillField';
 import { hasPin } from '../../domain/map/geodesy';
 import { SPACING } from '../../theme/metrics';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Banner } from '../../components/Banner';
+import { Banner } from '../../components/status/Banner';
 import { useAction } from '../../hooks/useAction';
 import { useDevice } from '../../hooks/useRuntime';
 

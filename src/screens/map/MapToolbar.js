@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { IconButton } from '../../components/controls/IconButton';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { Icon } from '../../components/graphics/Icon';
+import { AppText } from '../../components/text/AppText';
 import { useTables } from '../../hooks/useAccount';
 import { selectMapCollection } from '../../store/places';
 import { useStyles } from '../../theme/useStyles';

@@ -3,11 +3,11 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PlaceRow } from './PlaceRow';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { SectionHeader } from '../../components/SectionHeader';
-import { SheetList } from '../../components/SheetList';
+import { Button } from '../../components/controls/Button';
+import { Icon } from '../../components/graphics/Icon';
+import { SectionHeader } from '../../components/lists/SectionHeader';
+import { SheetList } from '../../components/overlays/SheetList';
+import { AppText } from '../../components/text/AppText';
 import { formatBearing, formatDistance } from '../../domain/map/format';
 import { getBearingDegrees } from '../../domain/map/geodesy';
 import { useAccount } from '../../hooks/useAccount';

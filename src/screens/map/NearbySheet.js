@@ -7,7 +7,7 @@ import { NearbyList } from './NearbyList';
 import { HANDLE_HEIGHT, NearbyHeaderContext, NearbySheetHandle } from './NearbySheetHandle';
 import { NoPlaces } from './NoPlaces';
 import { PlaceFilterChips } from './PlaceFilterChips';
-import { AppBottomSheet } from '../../components/AppBottomSheet';
+import { AppBottomSheet } from '../../components/overlays/AppBottomSheet';
 import { chooseOrigin, sortByDistance, summarizeNearby } from '../../domain/map/nearby';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useDevice } from '../../hooks/useRuntime';

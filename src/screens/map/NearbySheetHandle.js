@@ -1,10 +1,10 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Headline } from '../../components/Headline';
-import { SHEET_GRABBER_HEIGHT, SheetGrabber } from '../../components/SheetGrabber';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/controls/Touchable';
+import { SHEET_GRABBER_HEIGHT, SheetGrabber } from '../../components/overlays/SheetGrabber';
+import { AppText } from '../../components/text/AppText';
+import { Headline } from '../../components/text/Headline';
 import { SIZES, SPACING } from '../../theme/metrics';
 
 const HEADER_OVERLAP_POINTS = SPACING.sm;

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { PendingPullState } from '../../components/people/PendingPullState';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/status/EmptyState';
+import { PendingPullState } from '../../components/status/PendingPullState';
+import { AppText } from '../../components/text/AppText';
 import { useTables } from '../../hooks/useAccount';
 import { hasPulledPlaces } from '../../store/places';
 import { SPACING } from '../../theme/metrics';

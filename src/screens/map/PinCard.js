@@ -1,9 +1,9 @@
 import { FlatList } from 'react-native';
 
 import { PlaceRow } from './PlaceRow';
-import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import { SectionHeader } from '../../components/SectionHeader';
+import { IconButton } from '../../components/controls/IconButton';
+import { Card } from '../../components/layout/Card';
+import { SectionHeader } from '../../components/lists/SectionHeader';
 import { formatDistance } from '../../domain/map/format';
 import { getDistanceMeters } from '../../domain/map/geodesy';
 import { useAnnouncement } from '../../hooks/useAnnouncement';

@@ -1,5 +1,5 @@
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
+import { Chip } from '../../components/controls/Chip';
+import { ChipRow } from '../../components/controls/ChipRow';
 
 const KIND_OPTIONS = [
   { value: 'all', label: 'All' },

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/controls/Touchable';
+import { TopBar } from '../../components/layout/TopBar';
 import { PersonAvatar } from '../../components/people/PersonAvatar';
 import { SafetyMenu } from '../../components/people/SafetyMenu';
-import { TopBar } from '../../components/TopBar';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../../components/text/AppText';
 import { useRow } from '../../hooks/useAccount';
 import { SPACING } from '../../theme/metrics';
 

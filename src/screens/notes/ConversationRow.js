@@ -3,11 +3,11 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { collapseWhitespace } from '../../../functions/shared/text';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/controls/Touchable';
+import { Icon } from '../../components/graphics/Icon';
 import { PersonAvatar } from '../../components/people/PersonAvatar';
-import { Touchable } from '../../components/Touchable';
-import { UnreadDot } from '../../components/UnreadDot';
+import { UnreadDot } from '../../components/status/UnreadDot';
+import { AppText } from '../../components/text/AppText';
 import { getMessageTime } from '../../domain/conversations';
 import { formatShortTime } from '../../domain/timeLabels';
 import { useAccount, useRow, useTables } from '../../hooks/useAccount';

@@ -1,10 +1,10 @@
 import { ConversationRow } from './ConversationRow';
 import { ListScreen } from './ListScreen';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
-import { PendingPullState } from '../../components/people/PendingPullState';
-import { ScreenIntro } from '../../components/ScreenIntro';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
+import { EmptyState } from '../../components/status/EmptyState';
+import { PendingPullState } from '../../components/status/PendingPullState';
 import { useAccount, useTables } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useCurrentTime } from '../../hooks/useCurrentTime';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { usePendingCondition } from './usePendingCondition';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
+import { Button } from '../../components/controls/Button';
+import { Icon } from '../../components/graphics/Icon';
+import { AppText } from '../../components/text/AppText';
 import { useDiscardRow, useRetryRow } from '../../hooks/useFailedRow';
 import { SPACING } from '../../theme/metrics';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/controls/IconButton';
 import { ItemPickerSheet } from '../../components/items/ItemPickerSheet';
 import { ItemRow } from '../../components/items/ItemRow';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { Card } from '../../components/layout/Card';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { KIND_LABELS } from '../../theme/kinds';
 import { SPACING } from '../../theme/metrics';
 

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { AppList } from '../../components/AppList';
-import { Screen } from '../../components/Screen';
-import { TopBar } from '../../components/TopBar';
+import { Screen } from '../../components/layout/Screen';
+import { TopBar } from '../../components/layout/TopBar';
+import { AppList } from '../../components/lists/AppList';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { SPACING } from '../../theme/metrics';
 

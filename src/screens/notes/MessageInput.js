@@ -5,9 +5,9 @@ import * as v from 'valibot';
 
 import { useStoredDraft } from './useStoredDraft';
 import { messageBodySchema } from '../../../functions/shared/schemas';
-import { FieldMessage } from '../../components/FieldMessage';
-import { IconButton } from '../../components/IconButton';
-import { PillField } from '../../components/PillField';
+import { IconButton } from '../../components/controls/IconButton';
+import { FieldMessage } from '../../components/forms/FieldMessage';
+import { PillField } from '../../components/forms/PillField';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { getMessageDraftKey, sendMessage } from '../../store/messages';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ActionMenu } from '../../components/ActionMenu';
+import { ActionMenu } from '../../components/overlays/ActionMenu';
 import { ReportSheet } from '../../components/people/ReportSheet';
 import { formatMessageTime, getMessageTime } from '../../domain/conversations';
 import { formatDayHeading } from '../../domain/timeLabels';

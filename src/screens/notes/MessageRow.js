@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { FailedStatus, PendingStatus } from './DeliveryStatus';
-import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/controls/Touchable';
+import { AppText } from '../../components/text/AppText';
 import { formatMessageTime } from '../../domain/conversations';
 import { useAccount, useRow } from '../../hooks/useAccount';
 import { useStyles } from '../../theme/useStyles';

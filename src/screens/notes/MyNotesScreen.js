@@ -1,9 +1,9 @@
 import { ListScreen } from './ListScreen';
 import { NoteCard } from './NoteCard';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { PendingPullState } from '../../components/people/PendingPullState';
-import { ScreenIntro } from '../../components/ScreenIntro';
+import { Button } from '../../components/controls/Button';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
+import { EmptyState } from '../../components/status/EmptyState';
+import { PendingPullState } from '../../components/status/PendingPullState';
 import { useTables } from '../../hooks/useAccount';
 import { hasPulledOwnRows, listLiveRows } from '../../store/selectors';
 import { SPACING } from '../../theme/metrics';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Banner } from '../../components/Banner';
+import { Banner } from '../../components/status/Banner';
 import { useTables } from '../../hooks/useAccount';
 import { useRelationRefresh } from '../../hooks/useRelationRefresh';
 import { hasPulledRelations, selectFollowerIds } from '../../store/relations';

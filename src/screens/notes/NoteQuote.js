@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/controls/Touchable';
+import { AppText } from '../../components/text/AppText';
 import { useTables } from '../../hooks/useAccount';
 import { selectLinkedItem, selectNote } from '../../store/notes';
 import { useStyles } from '../../theme/useStyles';

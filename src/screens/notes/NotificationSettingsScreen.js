@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
-import { ListGroup } from '../../components/ListGroup';
-import { ScreenIntro } from '../../components/ScreenIntro';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { SwitchRow } from '../../components/SwitchRow';
-import { TopBar } from '../../components/TopBar';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { TopBar } from '../../components/layout/TopBar';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { SwitchRow } from '../../components/lists/SwitchRow';
+import { Banner } from '../../components/status/Banner';
+import { AppText } from '../../components/text/AppText';
 import { useAction } from '../../hooks/useAction';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { usePreference } from '../../hooks/usePreference';

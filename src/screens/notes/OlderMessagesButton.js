@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { usePendingCondition } from './usePendingCondition';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
+import { AppText } from '../../components/text/AppText';
 import { SIZES, SPACING } from '../../theme/metrics';
 
 export function OlderMessagesButton({ isLoading, onPress }) {

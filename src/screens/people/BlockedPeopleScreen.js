@@ -1,6 +1,6 @@
 import { PeopleScreenLayout } from './PeopleScreenLayout';
 import { RelationList } from './RelationList';
-import { Banner } from '../../components/Banner';
+import { Banner } from '../../components/status/Banner';
 import { selectBlockedIds } from '../../store/relations';
 
 const EMPTY_STATE = {

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { PeopleScreenLayout } from './PeopleScreenLayout';
 import { RelationList } from './RelationList';
-import { IconButton } from '../../components/IconButton';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { IconButton } from '../../components/controls/IconButton';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { selectFolloweeIds, selectFollowerIds } from '../../store/relations';
 
 const SEGMENTS = [

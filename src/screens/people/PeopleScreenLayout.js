@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Screen } from '../../components/Screen';
-import { ScreenIntro } from '../../components/ScreenIntro';
-import { TopBar } from '../../components/TopBar';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
+import { TopBar } from '../../components/layout/TopBar';
 import { SPACING } from '../../theme/metrics';
 
 /** A top bar, a ScreenIntro and a fixed `control` above a list of people. */

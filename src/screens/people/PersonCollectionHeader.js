@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { CollectionHero } from '../../components/collections/CollectionHero';
 import { CollectionMapButton } from '../../components/collections/CollectionMapButton';
-import { Handle } from '../../components/Handle';
-import { SectionHeader } from '../../components/SectionHeader';
+import { Button } from '../../components/controls/Button';
+import { SectionHeader } from '../../components/lists/SectionHeader';
+import { Handle } from '../../components/text/Handle';
 import { formatCount } from '../../domain/formatCount';
 import { useRow } from '../../hooks/useAccount';
 import { SPACING } from '../../theme/metrics';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback } from 'react';
 
-import { AppList } from '../../components/AppList';
-import { Handle } from '../../components/Handle';
-import { MediaRow } from '../../components/MediaRow';
+import { AppList } from '../../components/lists/AppList';
+import { MediaRow } from '../../components/lists/MediaRow';
 import { PersonAvatar } from '../../components/people/PersonAvatar';
 import { RelationButton } from '../../components/people/RelationButton';
+import { Handle } from '../../components/text/Handle';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { SPACING } from '../../theme/metrics';

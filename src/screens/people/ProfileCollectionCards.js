@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useSharedCollection } from './useSharedCollection';
-import { CollectionCard } from '../../components/CollectionCard';
-import { COVER_CELL_COUNT } from '../../components/CollectionCover';
+import { CollectionCard } from '../../components/collections/CollectionCard';
+import { COVER_CELL_COUNT } from '../../components/collections/CollectionCover';
 import { useCoverThumbnails } from '../../components/collections/useCoverThumbnails';
 import { formatCount } from '../../domain/formatCount';
 import { useTables } from '../../hooks/useAccount';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
-import { PendingPullState } from '../../components/people/PendingPullState';
+import { EmptyState } from '../../components/status/EmptyState';
+import { PendingPullState } from '../../components/status/PendingPullState';
 import { useTables } from '../../hooks/useAccount';
 import { getFolloweeCursorId } from '../../store/circleRows';
 

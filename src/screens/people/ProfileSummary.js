@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { joinIds } from '../../../functions/shared/documentIds';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
+import { SectionHeader } from '../../components/lists/SectionHeader';
 import { PersonHeader } from '../../components/people/PersonHeader';
 import { RelationButton } from '../../components/people/RelationButton';
-import { SectionHeader } from '../../components/SectionHeader';
+import { Banner } from '../../components/status/Banner';
 import { isLiveRow } from '../../domain/rows';
 import { useAccount, useRow } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';

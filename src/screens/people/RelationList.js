@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PersonList } from './PersonList';
-import { EmptyState } from '../../components/EmptyState';
-import { PendingPullState } from '../../components/people/PendingPullState';
-import { SyncRefreshControl } from '../../components/SyncRefreshControl';
+import { SyncRefreshControl } from '../../components/lists/SyncRefreshControl';
+import { EmptyState } from '../../components/status/EmptyState';
+import { PendingPullState } from '../../components/status/PendingPullState';
 import { useTables } from '../../hooks/useAccount';
 import { useRelationRefresh } from '../../hooks/useRelationRefresh';
 import { listPeople } from '../../store/people';

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 import QRCode from 'react-qr-code';
 
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Handle } from '../../components/Handle';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { TopBar } from '../../components/layout/TopBar';
 import { PersonAvatar } from '../../components/people/PersonAvatar';
-import { ScreenIntro } from '../../components/ScreenIntro';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { TopBar } from '../../components/TopBar';
+import { AppText } from '../../components/text/AppText';
+import { Handle } from '../../components/text/Handle';
 import { buildProfileUrl } from '../../domain/deepLinks';
 import { useAccount, useRow } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';

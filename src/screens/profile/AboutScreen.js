@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { ScreenIntro } from '../../components/ScreenIntro';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { TopBar } from '../../components/TopBar';
+import { Icon } from '../../components/graphics/Icon';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { TopBar } from '../../components/layout/TopBar';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { useOperatorLinks } from '../../hooks/useOperatorLinks';
 import { useRuntime } from '../../hooks/useRuntime';
 import { SPACING } from '../../theme/metrics';

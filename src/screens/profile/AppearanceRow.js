@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { ActionMenu } from '../../components/ActionMenu';
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/lists/ListRow';
+import { ActionMenu } from '../../components/overlays/ActionMenu';
 import { useAction } from '../../hooks/useAction';
 import { usePreference } from '../../hooks/usePreference';
 

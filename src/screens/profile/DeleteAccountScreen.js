@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { ScreenIntro } from '../../components/ScreenIntro';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { TopBar } from '../../components/TopBar';
+import { Button } from '../../components/controls/Button';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { TopBar } from '../../components/layout/TopBar';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { useAccount, useRow } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';

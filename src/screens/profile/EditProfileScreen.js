@@ -1,6 +1,6 @@
 import { ProfileForm } from '../../components/account/ProfileForm';
-import { ScreenIntro } from '../../components/ScreenIntro';
-import { TopBar } from '../../components/TopBar';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
+import { TopBar } from '../../components/layout/TopBar';
 import { useGoBack } from '../../hooks/useGoBack';
 
 export function EditProfileScreen() {

@@ -1,4 +1,4 @@
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/lists/ListRow';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { usePreference } from '../../hooks/usePreference';
 

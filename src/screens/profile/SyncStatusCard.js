@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { Icon } from '../../components/graphics/Icon';
+import { Card } from '../../components/layout/Card';
+import { AppText } from '../../components/text/AppText';
 import { describeError } from '../../domain/errors';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { SPACING } from '../../theme/metrics';

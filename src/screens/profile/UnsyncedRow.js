@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { shortenText } from '../../../functions/shared/text';
-import { Divider } from '../../components/Divider';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
+import { IconButton } from '../../components/controls/IconButton';
+import { Icon } from '../../components/graphics/Icon';
+import { Divider } from '../../components/layout/Divider';
+import { ListRow } from '../../components/lists/ListRow';
 import { describeExcessEntries } from '../../domain/collections';
 import { useRow } from '../../hooks/useAccount';
 import { useDiscardRow, useRetryRow } from '../../hooks/useFailedRow';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { CollectionPickerSheet } from '../../components/collections/CollectionPickerSheet';
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/lists/ListRow';
 import { formatCount } from '../../domain/formatCount';
 
 function describeSelection(collections) {

@@ -1,4 +1,4 @@
-import { Banner } from '../../components/Banner';
+import { Banner } from '../../components/status/Banner';
 import { describeError } from '../../domain/errors';
 import { formatCoordinates, formatDistance } from '../../domain/map/format';
 import { useDevice } from '../../hooks/useRuntime';

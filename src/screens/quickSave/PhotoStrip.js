@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { Icon } from '../../components/Icon';
-import { Thumbnail } from '../../components/Thumbnail';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/controls/Touchable';
+import { Icon } from '../../components/graphics/Icon';
+import { Thumbnail } from '../../components/graphics/Thumbnail';
 import { useDevice } from '../../hooks/useRuntime';
 import { useStyles } from '../../theme/useStyles';
 

@@ -2,10 +2,10 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { parseSharedText } from '../../../functions/shared/parseSharedText';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { PillField } from '../../components/PillField';
+import { Button } from '../../components/controls/Button';
+import { PillField } from '../../components/forms/PillField';
+import { Icon } from '../../components/graphics/Icon';
+import { AppText } from '../../components/text/AppText';
 import { UserFacingError } from '../../domain/errors';
 import { useAction } from '../../hooks/useAction';
 import { useDevice } from '../../hooks/useRuntime';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SourceField } from './SourceField';
-import { ActionMenu } from '../../components/ActionMenu';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/controls/IconButton';
+import { ActionMenu } from '../../components/overlays/ActionMenu';
 import { useAction } from '../../hooks/useAction';
 import { useDevice } from '../../hooks/useRuntime';
 import { useTakePhoto } from '../../hooks/useTakePhoto';

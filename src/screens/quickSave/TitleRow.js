@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { RemovablePhoto } from './PhotoStrip';
 import { TITLE_MAX_LENGTH } from '../../../functions/shared/limits';
-import { TextField } from '../../components/TextField';
-import { Thumbnail } from '../../components/Thumbnail';
-import { WRAPPING_LINE_PROPS } from '../../components/wrappingLineProps';
+import { TextField } from '../../components/forms/TextField';
+import { WRAPPING_LINE_PROPS } from '../../components/forms/wrappingLineProps';
+import { Thumbnail } from '../../components/graphics/Thumbnail';
 
 const LONG_TITLE_LENGTH = 48;
 

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { isPlaceKind } from '../../../functions/shared/kinds';
-import { AppText } from '../../components/AppText';
-import { EmptyState } from '../../components/EmptyState';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { Thumbnail } from '../../components/Thumbnail';
+import { Thumbnail } from '../../components/graphics/Thumbnail';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
+import { EmptyState } from '../../components/status/EmptyState';
+import { AppText } from '../../components/text/AppText';
 import { formatCount } from '../../domain/formatCount';
 import { useTables } from '../../hooks/useAccount';
 import { hasOwnPhoto } from '../../store/exportLibrary';

@@ -1,9 +1,9 @@
 import { ResultLayout } from './ResultLayout';
 import { ResultStamp } from './ResultStamp';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { Button } from '../../components/controls/Button';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
+import { Banner } from '../../components/status/Banner';
 import { formatCount } from '../../domain/formatCount';
 import { IMPORT_MAX_ARCHIVE_BYTES, IMPORT_MAX_ROWS, MEGABYTE } from '../../domain/import/limits';
 

@@ -1,8 +1,8 @@
 import { ImportHistory } from './ImportHistory';
-import { AppText } from '../../components/AppText';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { Thumbnail } from '../../components/Thumbnail';
+import { Thumbnail } from '../../components/graphics/Thumbnail';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
+import { AppText } from '../../components/text/AppText';
 import { formatCount } from '../../domain/formatCount';
 import { IMPORT_MAX_ROWS, IMPORT_MAX_TEXT_BYTES, MEGABYTE } from '../../domain/import/limits';
 

@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 
-import { Button } from '../../components/Button';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { Button } from '../../components/controls/Button';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { formatCount } from '../../domain/formatCount';
 import { useTables } from '../../hooks/useAccount';
 import { selectImports } from '../../store/importHistory';

@@ -4,12 +4,12 @@ import { KindCounts } from './KindCounts';
 import { PlannedCollections } from './PlannedCollections';
 import { ResultLayout } from './ResultLayout';
 import { ResultStamp } from './ResultStamp';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { ScreenIntro } from '../../components/ScreenIntro';
-import { SwitchRow } from '../../components/SwitchRow';
+import { Button } from '../../components/controls/Button';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
+import { SwitchRow } from '../../components/lists/SwitchRow';
+import { Banner } from '../../components/status/Banner';
 import { formatCount } from '../../domain/formatCount';
 
 function describeEmptyPlan({ file, alreadySavedCount, skippedRows }) {

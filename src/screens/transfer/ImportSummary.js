@@ -1,9 +1,9 @@
 import { ResultLayout } from './ResultLayout';
 import { ResultStamp } from './ResultStamp';
 import { isPlaceKind } from '../../../functions/shared/kinds';
-import { Button } from '../../components/Button';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { Button } from '../../components/controls/Button';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { formatCount } from '../../domain/formatCount';
 
 function listTotals({ newItems, collections, alreadySavedCount, skippedRows }) {

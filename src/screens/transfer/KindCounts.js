@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ITEM_KINDS } from '../../../functions/shared/kinds';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Thumbnail } from '../../components/Thumbnail';
+import { Thumbnail } from '../../components/graphics/Thumbnail';
+import { Card } from '../../components/layout/Card';
+import { AppText } from '../../components/text/AppText';
 import { formatCount } from '../../domain/formatCount';
 import { memoizeByIdentity } from '../../store/selectors';
 import { SPACING } from '../../theme/metrics';

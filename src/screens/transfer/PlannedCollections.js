@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
-import { SheetList } from '../../components/SheetList';
-import { SwitchRow } from '../../components/SwitchRow';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
+import { SwitchRow } from '../../components/lists/SwitchRow';
+import { Sheet } from '../../components/overlays/Sheet';
+import { SheetList } from '../../components/overlays/SheetList';
 import { formatCount } from '../../domain/formatCount';
 
 const VISIBLE_COLLECTION_COUNT = 4;

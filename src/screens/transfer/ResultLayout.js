@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppList } from '../../components/AppList';
-import { AppText } from '../../components/AppText';
-import { Divider } from '../../components/Divider';
-import { Screen } from '../../components/Screen';
-import { ScreenFooter } from '../../components/ScreenFooter';
-import { SectionHeader } from '../../components/SectionHeader';
-import { TopBar } from '../../components/TopBar';
+import { Divider } from '../../components/layout/Divider';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenFooter } from '../../components/layout/ScreenFooter';
+import { TopBar } from '../../components/layout/TopBar';
+import { AppList } from '../../components/lists/AppList';
+import { SectionHeader } from '../../components/lists/SectionHeader';
+import { AppText } from '../../components/text/AppText';
 import { getBaseName } from '../../domain/import/fileNames';
 import { SPACING } from '../../theme/metrics';
 

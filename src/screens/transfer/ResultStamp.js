@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/status/EmptyState';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../theme/metrics';
 

@@ -1,7 +1,7 @@
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { TopBar } from '../../components/TopBar';
+import { Button } from '../../components/controls/Button';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { TopBar } from '../../components/layout/TopBar';
+import { EmptyState } from '../../components/status/EmptyState';
 import { describeError } from '../../domain/errors';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 

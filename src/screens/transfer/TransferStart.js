@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native';
 
 import { ExportContents } from './ExportContents';
 import { ImportGuide } from './ImportGuide';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { ScreenIntro } from '../../components/ScreenIntro';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { TopBar } from '../../components/TopBar';
+import { Button } from '../../components/controls/Button';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { TopBar } from '../../components/layout/TopBar';
+import { Banner } from '../../components/status/Banner';
 import { useTables } from '../../hooks/useAccount';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { listLiveRows } from '../../store/selectors';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { AppList } from '../../../src/components/AppList';
-import { AppText } from '../../../src/components/AppText';
-import { Screen } from '../../../src/components/Screen';
+import { Screen } from '../../../src/components/layout/Screen';
+import { AppList } from '../../../src/components/lists/AppList';
+import { AppText } from '../../../src/components/text/AppText';
 import { renderComponent } from '../../support/renderComponent';
 
 function getHostParent({ parent }) {

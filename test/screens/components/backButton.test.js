@@ -1,4 +1,4 @@
-import { Sheet } from '../../../src/components/Sheet';
+import { Sheet } from '../../../src/components/overlays/Sheet';
 import { renderComponent } from '../../support/renderComponent';
 import { mockAndroidBackButton } from '../../support/screenHelpers';
 

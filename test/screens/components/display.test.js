@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { AppText } from '../../../src/components/AppText';
-import { Avatar } from '../../../src/components/Avatar';
-import { CollectionCover } from '../../../src/components/CollectionCover';
-import { ErrorState } from '../../../src/components/ErrorState';
-import { Handle } from '../../../src/components/Handle';
-import { KindPicker } from '../../../src/components/KindPicker';
-import { MediaRow } from '../../../src/components/MediaRow';
-import { SkeletonRows } from '../../../src/components/SkeletonRows';
-import { SwitchRow } from '../../../src/components/SwitchRow';
+import { CollectionCover } from '../../../src/components/collections/CollectionCover';
+import { Avatar } from '../../../src/components/graphics/Avatar';
+import { KindPicker } from '../../../src/components/items/KindPicker';
+import { MediaRow } from '../../../src/components/lists/MediaRow';
+import { SwitchRow } from '../../../src/components/lists/SwitchRow';
+import { ErrorState } from '../../../src/components/status/ErrorState';
+import { SkeletonRows } from '../../../src/components/status/SkeletonRows';
+import { AppText } from '../../../src/components/text/AppText';
+import { Handle } from '../../../src/components/text/Handle';
 import { pressButton, renderComponent } from '../../support/renderComponent';
 
 const FIVE_ITEMS = ['a', 'b', 'c', 'd', 'e'].map((id) => ({ id, kind: 'film' }));

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { Button } from '../../../src/components/Button';
+import { Button } from '../../../src/components/controls/Button';
 import { UserFacingError } from '../../../src/domain/errors';
 import { useAction } from '../../../src/hooks/useAction';
 import { useConfirm } from '../../../src/hooks/useConfirm';

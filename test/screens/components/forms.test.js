@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '../../../src/components/Button';
-import { FormField } from '../../../src/components/FormField';
-import { FormScreen } from '../../../src/components/FormScreen';
-import { TopBar } from '../../../src/components/TopBar';
+import { Button } from '../../../src/components/controls/Button';
+import { FormField } from '../../../src/components/forms/FormField';
+import { FormScreen } from '../../../src/components/layout/FormScreen';
+import { TopBar } from '../../../src/components/layout/TopBar';
 import { useDiscardGuard } from '../../../src/hooks/useDiscardGuard';
 import { pressButton, renderComponent } from '../../support/renderComponent';
 

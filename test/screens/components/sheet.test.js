@@ -1,10 +1,10 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { ActionMenu } from '../../../src/components/ActionMenu';
-import { AppText } from '../../../src/components/AppText';
-import { Sheet } from '../../../src/components/Sheet';
-import { TextField } from '../../../src/components/TextField';
+import { TextField } from '../../../src/components/forms/TextField';
+import { ActionMenu } from '../../../src/components/overlays/ActionMenu';
+import { Sheet } from '../../../src/components/overlays/Sheet';
+import { AppText } from '../../../src/components/text/AppText';
 import { pressButton, renderComponent } from '../../support/renderComponent';
 
 function CommentEditor() {

@@ -1,10 +1,10 @@
-import { MediaRow } from '../../../src/components/MediaRow';
+import { MediaRow } from '../../../src/components/lists/MediaRow';
 import { saveItems } from '../../../src/store/items';
 import { BOOK, openLibrary, SONG } from '../../support/library';
 
 // The real component, with its renders recorded.
-jest.mock('../../../src/components/MediaRow', () => ({
-  MediaRow: jest.fn(jest.requireActual('../../../src/components/MediaRow').MediaRow),
+jest.mock('../../../src/components/lists/MediaRow', () => ({
+  MediaRow: jest.fn(jest.requireActual('../../../src/components/lists/MediaRow').MediaRow),
 }));
 
 const NEW_ITEM = { kind: 'film', title: 'Heat' };
