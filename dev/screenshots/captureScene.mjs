@@ -78,9 +78,9 @@ async function prepareScene(page, scene) {
   await scene.prepare?.({ page, person, ...helpers });
 }
 
-async function captureVariants(page, { name, isNarrowToo }) {
+async function captureVariants(page, { name, hasNarrowVariant }) {
   const variants = [{ fileName: name, viewport: page.viewportSize() }];
-  if (isNarrowToo) variants.push({ fileName: `${name}-320`, viewport: NARROW_VIEWPORT });
+  if (hasNarrowVariant) variants.push({ fileName: `${name}-320`, viewport: NARROW_VIEWPORT });
 
   for (const { fileName, viewport } of variants) {
     await page.setViewportSize(viewport);

@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { openProfileRow } from '../navigation.mjs';
+
 async function submitEmail({ fillField, tapControl }, email) {
   await fillField('Email', email);
   await tapControl('Email me a code');
-}
-
-async function openProfileRow({ tapControl }, rowName) {
-  await tapControl('Profile');
-  await tapControl(rowName);
 }
 
 /** Leaves one failed and two pending items. */
@@ -25,28 +22,28 @@ async function addUnsyncedItems({ page, setConditions }) {
 export const scenes = [
   {
     name: 'account-sign-in',
-    isNarrowToo: true,
+    hasNarrowVariant: true,
     prepare: ({ fillField }) => fillField('Email', 'ana@example.com'),
   },
-  { name: 'account-sign-in-invalid', prepare: (scene) => submitEmail(scene, 'ana@example') },
+  { name: 'account-sign-in-invalid', prepare: (helpers) => submitEmail(helpers, 'ana@example') },
   {
     name: 'account-sign-in-offline',
     conditions: { isAirplaneMode: true },
-    prepare: (scene) => submitEmail(scene, 'ana@example.com'),
+    prepare: (helpers) => submitEmail(helpers, 'ana@example.com'),
   },
   {
     name: 'account-code-wrong',
-    isNarrowToo: true,
-    async prepare(scene) {
-      await submitEmail(scene, `ana.${randomUUID().slice(0, 4)}@example.com`);
-      await scene.fillField('Login code', '481907');
-      await scene.waitForText('4 tries left');
+    hasNarrowVariant: true,
+    async prepare(helpers) {
+      await submitEmail(helpers, `ana.${randomUUID().slice(0, 4)}@example.com`);
+      await helpers.fillField('Login code', '481907');
+      await helpers.waitForText('4 tries left');
     },
   },
   {
     name: 'account-handle-setup',
     login: 'newcomer',
-    isNarrowToo: true,
+    hasNarrowVariant: true,
     async prepare({ fillField, waitForText }) {
       await fillField('Display name', 'Ana Ribeiro');
       await fillField('Handle', 'ana_ribeiro');
@@ -66,52 +63,52 @@ export const scenes = [
   {
     name: 'account-profile-long',
     login: 'long',
-    isNarrowToo: true,
+    hasNarrowVariant: true,
     prepare: ({ tapControl }) => tapControl('Profile'),
   },
   {
     name: 'account-edit-profile',
     login: 'ana',
-    prepare: (scene) => openProfileRow(scene, 'Edit profile'),
+    prepare: (helpers) => openProfileRow(helpers, 'Edit profile'),
   },
   {
     name: 'account-appearance',
     login: 'ana',
-    prepare: (scene) => openProfileRow(scene, 'Appearance'),
+    prepare: (helpers) => openProfileRow(helpers, 'Appearance'),
   },
-  { name: 'account-about', login: 'ana', prepare: (scene) => openProfileRow(scene, 'About') },
+  { name: 'account-about', login: 'ana', prepare: (helpers) => openProfileRow(helpers, 'About') },
   {
     name: 'account-delete',
     login: 'ana',
-    prepare: (scene) => openProfileRow(scene, 'Delete account'),
+    prepare: (helpers) => openProfileRow(helpers, 'Delete account'),
   },
   {
     name: 'account-sync-synced',
     login: 'ana',
-    prepare: (scene) => openProfileRow(scene, 'Sync status'),
+    prepare: (helpers) => openProfileRow(helpers, 'Sync status'),
   },
   {
     name: 'account-sync-failed',
     login: 'ana',
-    async prepare(scene) {
-      await addUnsyncedItems(scene);
-      await openProfileRow(scene, 'Sync status');
+    async prepare(helpers) {
+      await addUnsyncedItems(helpers);
+      await openProfileRow(helpers, 'Sync status');
     },
   },
   {
     name: 'account-sync-expired',
     login: 'ana',
-    async prepare(scene) {
-      await scene.page.evaluate(() => window.runtime.backend.signOut());
-      await openProfileRow(scene, 'Sync status');
+    async prepare(helpers) {
+      await helpers.page.evaluate(() => window.runtime.backend.signOut());
+      await openProfileRow(helpers, 'Sync status');
     },
   },
   {
     name: 'account-sign-out-unsynced',
     login: 'ana',
-    async prepare(scene) {
-      await addUnsyncedItems(scene);
-      await openProfileRow(scene, 'Sign out');
+    async prepare(helpers) {
+      await addUnsyncedItems(helpers);
+      await openProfileRow(helpers, 'Sign out');
     },
   },
 ];

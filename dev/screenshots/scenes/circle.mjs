@@ -2,13 +2,13 @@ function openCircle({ tapControl }) {
   return tapControl('Circle');
 }
 
-function createScrolledScene(name, login, points) {
+function createScrolledScene(name, login, distancePoints) {
   return {
     name,
     login,
     async prepare(helpers) {
       await openCircle(helpers);
-      await helpers.scrollDown(points);
+      await helpers.scrollDown(distancePoints);
     },
   };
 }
@@ -35,10 +35,10 @@ function moveOldestRowToTop(page) {
 }
 
 export const scenes = [
-  { name: 'circle-feed', login: 'ana', isNarrowToo: true, prepare: openCircle },
+  { name: 'circle-feed', login: 'ana', hasNarrowVariant: true, prepare: openCircle },
   createScrolledScene('circle-caught-up', 'ana', 5000),
-  { name: 'circle-long-text', login: 'long', isNarrowToo: true, prepare: openCircle },
-  { name: 'circle-no-follows', login: 'empty', isNarrowToo: true, prepare: openCircle },
+  { name: 'circle-long-text', login: 'long', hasNarrowVariant: true, prepare: openCircle },
+  { name: 'circle-no-follows', login: 'empty', hasNarrowVariant: true, prepare: openCircle },
   {
     name: 'circle-new-rows',
     login: 'ana',

@@ -1,14 +1,6 @@
-const ROW_HEIGHT_POINTS = 81;
+import { overwriteRow } from '../databaseStates.mjs';
 
-/** Runs in the page. Overwrites fields of the row titled `title`. */
-function overwriteRow({ tableName, title, fields }) {
-  return window.runtime.session.store.getState().account.database.write((batch) => {
-    const row = [...batch.tables[tableName].values()].find(
-      (candidate) => candidate.title === title,
-    );
-    batch.putRow(tableName, { ...row, ...fields });
-  });
-}
+const ROW_HEIGHT_POINTS = 81;
 
 /** Runs in the page. Adds `count` copies of existing rows, and returns their ids. */
 function copyRows({ tableName, count }) {
@@ -36,7 +28,7 @@ async function openDetail(helpers, title = 'Lisbon, slowly') {
 async function openLargeDetail(helpers, entryCount) {
   const { page } = helpers;
   const itemIds = await page.evaluate(copyRows, { tableName: 'items', count: entryCount });
-  await page.evaluate(overwriteRow, {
+  await overwriteRow(page, {
     tableName: 'collections',
     title: 'Lisbon, slowly',
     fields: { itemIds },
@@ -46,7 +38,7 @@ async function openLargeDetail(helpers, entryCount) {
 
 async function openDetailWithPrivateEntry(helpers) {
   const fields = { isPrivate: true };
-  await helpers.page.evaluate(overwriteRow, { tableName: 'items', title: 'Verdes Anos', fields });
+  await overwriteRow(helpers.page, { tableName: 'items', title: 'Verdes Anos', fields });
   await openDetail(helpers);
 }
 
@@ -67,7 +59,7 @@ async function dragFirstEntry({ page }, rowCount) {
 }
 
 /** A scene of ana that calls `openScreen(helpers)` and then taps each of `controlNames`. */
-function buildScene(name, openScreen, controlNames = [], options = {}) {
+function createCollectionScene(name, openScreen, controlNames = [], options = {}) {
   return {
     name: `collections-${name}`,
     login: 'ana',
@@ -79,74 +71,80 @@ function buildScene(name, openScreen, controlNames = [], options = {}) {
   };
 }
 
-const NARROW = { isNarrowToo: true };
-const LONG_TEXT = { login: 'long', isNarrowToo: true };
+const NARROW = { hasNarrowVariant: true };
+const LONG_TEXT = { login: 'long', hasNarrowVariant: true };
 
 export const scenes = [
-  buildScene('list', openList, [], NARROW),
-  buildScene('list-empty', openList, [], { login: 'empty', isNarrowToo: true }),
-  buildScene('list-long', openList, [], LONG_TEXT),
-  buildScene('form-new', openList, ['New collection'], NARROW),
-  buildScene('form-error', openList, ['New collection', 'Create collection']),
-  buildScene('form-edit', openDetail, ['More', 'Edit collection']),
-  buildScene('form-private-question', (helpers) => openDetail(helpers, 'Rainy Sundays'), [
-    'More',
-    'Edit collection',
-    'Followers',
-    'Save changes',
+  createCollectionScene('list', openList, [], NARROW),
+  createCollectionScene('list-empty', openList, [], { login: 'empty', hasNarrowVariant: true }),
+  createCollectionScene('list-long', openList, [], LONG_TEXT),
+  createCollectionScene('form-new', openList, ['New collection'], NARROW),
+  createCollectionScene('form-error', openList, ['New collection', 'Create collection']),
+  createCollectionScene('form-edit', openDetail, ['More', 'Edit collection']),
+  createCollectionScene(
+    'form-private-question',
+    (helpers) => openDetail(helpers, 'Rainy Sundays'),
+    ['More', 'Edit collection', 'Followers', 'Save changes'],
+  ),
+  createCollectionScene('detail', openDetail, [], NARROW),
+  createCollectionScene(
+    'detail-long',
+    (helpers) => openDetail(helpers, 'Everything worth'),
+    [],
+    LONG_TEXT,
+  ),
+  createCollectionScene('detail-editing', openDetail, ['Edit list'], NARROW),
+  createCollectionScene('detail-removed', openDetail, ['Edit list', 'Remove Jardim do Torel']),
+  createCollectionScene('detail-menu', openDetail, ['More']),
+  createCollectionScene('detail-add', openDetail, ['Add saves', 'Perfect Days', 'The Summer Book']),
+  createCollectionScene('detail-hidden-entry', openDetailWithPrivateEntry, [], NARROW),
+  createCollectionScene('detail-entry-menu', openDetailWithPrivateEntry, [
+    'Move or remove Verdes Anos',
   ]),
-  buildScene('detail', openDetail, [], NARROW),
-  buildScene('detail-long', (helpers) => openDetail(helpers, 'Everything worth'), [], LONG_TEXT),
-  buildScene('detail-editing', openDetail, ['Edit list'], NARROW),
-  buildScene('detail-removed', openDetail, ['Edit list', 'Remove Jardim do Torel']),
-  buildScene('detail-menu', openDetail, ['More']),
-  buildScene('detail-add', openDetail, ['Add saves', 'Perfect Days', 'The Summer Book']),
-  buildScene('detail-hidden-entry', openDetailWithPrivateEntry, [], NARROW),
-  buildScene('detail-entry-menu', openDetailWithPrivateEntry, ['Move or remove Verdes Anos']),
-  buildScene('detail-share-question', openDetailWithPrivateEntry, ['Share as text']),
-  buildScene('detail-full', (helpers) => openLargeDetail(helpers, 500), ['Add saves']),
-  buildScene('detail-over-limit', (helpers) => openLargeDetail(helpers, 502)),
-  buildScene('detail-scrolled', async (helpers) => {
+  createCollectionScene('detail-share-question', openDetailWithPrivateEntry, ['Share as text']),
+  createCollectionScene('detail-full', (helpers) => openLargeDetail(helpers, 500), ['Add saves']),
+  createCollectionScene('detail-over-limit', (helpers) => openLargeDetail(helpers, 502)),
+  createCollectionScene('detail-scrolled', async (helpers) => {
     await openLargeDetail(helpers, 500);
     await helpers.scrollDown(2000);
   }),
-  buildScene('detail-empty', async (helpers) => {
+  createCollectionScene('detail-empty', async (helpers) => {
     await openList(helpers);
     await helpers.tapControl('New collection');
     await helpers.fillField('Collection title', 'Porto in May');
     await helpers.tapControl('Create collection');
   }),
-  buildScene('detail-failed', async (helpers) => {
+  createCollectionScene('detail-failed', async (helpers) => {
     await openDetail(helpers, 'Rainy Sundays');
     const fields = { syncState: 'failed' };
-    await helpers.page.evaluate(overwriteRow, {
+    await overwriteRow(helpers.page, {
       tableName: 'collections',
       title: 'Rainy Sundays',
       fields,
     });
   }),
-  buildScene('detail-deleted', async (helpers) => {
+  createCollectionScene('detail-deleted', async (helpers) => {
     await openDetail(helpers, 'Rainy Sundays');
     const fields = { deletedAt: Date.now() };
-    await helpers.page.evaluate(overwriteRow, {
+    await overwriteRow(helpers.page, {
       tableName: 'collections',
       title: 'Rainy Sundays',
       fields,
     });
   }),
-  buildScene('drag-active', async (helpers) => {
+  createCollectionScene('drag-active', async (helpers) => {
     await openDetail(helpers);
     await dragFirstEntry(helpers, 1.4);
   }),
-  buildScene('drag-dropped', async (helpers) => {
+  createCollectionScene('drag-dropped', async (helpers) => {
     await openDetail(helpers);
     await dragFirstEntry(helpers, 2.2);
     await helpers.page.mouse.up();
     await helpers.waitForText('03 · Restaurant');
   }),
-  buildScene('sheet', openCollectSheet, [], NARROW),
-  buildScene('sheet-new', openCollectSheet, ['New collection']),
-  buildScene('sheet-searchable', async (helpers) => {
+  createCollectionScene('sheet', openCollectSheet, [], NARROW),
+  createCollectionScene('sheet-new', openCollectSheet, ['New collection']),
+  createCollectionScene('sheet-searchable', async (helpers) => {
     await helpers.page.evaluate(copyRows, { tableName: 'collections', count: 40 });
     await openCollectSheet(helpers);
   }),

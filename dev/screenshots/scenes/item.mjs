@@ -1,4 +1,4 @@
-import { removeLocalItems, setItemSyncState } from '../libraryStates.mjs';
+import { removeLocalItems, setItemSyncState } from '../databaseStates.mjs';
 
 const LONG_TITLE = 'The Extraordinarily Slow';
 
@@ -16,15 +16,15 @@ function createItemScene({ title, controlNames = [], prepare, ...scene }) {
 }
 
 const ownItemScenes = [
-  { name: 'item-film', title: 'Perfect Days', isNarrowToo: true },
-  { name: 'item-resave', title: 'Tasca do Largo', isNarrowToo: true },
+  { name: 'item-film', title: 'Perfect Days', hasNarrowVariant: true },
+  { name: 'item-resave', title: 'Tasca do Largo', hasNarrowVariant: true },
   { name: 'item-scrolled', title: 'Tasca do Largo', prepare: ({ scrollDown }) => scrollDown(600) },
   { name: 'item-done', title: 'La Chimera' },
   { name: 'item-no-image', title: 'Columbus' },
   { name: 'item-former-member', title: 'Tezeta' },
   { name: 'item-no-pin', title: 'The bookshop with the cat' },
   { name: 'item-photo', title: 'View from the new flat' },
-  { name: 'item-long', login: 'long', title: LONG_TITLE, isNarrowToo: true },
+  { name: 'item-long', login: 'long', title: LONG_TITLE, hasNarrowVariant: true },
   { name: 'item-menu', title: 'Perfect Days', controlNames: ['More'] },
   { name: 'item-gone', title: 'Perfect Days', prepare: ({ page }) => removeLocalItems(page) },
   {
@@ -40,7 +40,12 @@ const ownItemScenes = [
     title: 'Columbus',
     prepare: ({ page }) => setItemSyncState(page, 'Columbus', 'failed'),
   },
-  { name: 'item-edit', title: 'Tasca do Largo', controlNames: ['More', 'Edit'], isNarrowToo: true },
+  {
+    name: 'item-edit',
+    title: 'Tasca do Largo',
+    controlNames: ['More', 'Edit'],
+    hasNarrowVariant: true,
+  },
   { name: 'item-edit-kind', title: 'Tasca do Largo', controlNames: ['More', 'Edit', 'Book'] },
   {
     name: 'item-edit-errors',
@@ -62,7 +67,7 @@ const ownItemScenes = [
   {
     name: 'item-browser-offline',
     title: 'Perfect Days',
-    isNarrowToo: true,
+    hasNarrowVariant: true,
     async prepare({ setConditions, tapControl }) {
       await setConditions({ isAirplaneMode: true });
       await tapControl('Open link');
@@ -75,7 +80,7 @@ export const scenes = [
   {
     name: 'item-followed',
     login: 'ana',
-    isNarrowToo: true,
+    hasNarrowVariant: true,
     async prepare({ tapControl }) {
       await tapControl('Circle');
       await tapControl('A Month in the Country');

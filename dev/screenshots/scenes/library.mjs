@@ -3,7 +3,7 @@ import {
   setItemSyncState,
   showCorruptionNotice,
   suspendRestore,
-} from '../libraryStates.mjs';
+} from '../databaseStates.mjs';
 
 const LONG_PRESS_MS = 900;
 
@@ -13,21 +13,21 @@ async function selectTwoItems({ page, tapControl }) {
 }
 
 export const scenes = [
-  { name: 'library-list', login: 'ana', isNarrowToo: true },
+  { name: 'library-list', login: 'ana', hasNarrowVariant: true },
   {
     name: 'library-grid',
     login: 'ana',
-    isNarrowToo: true,
+    hasNarrowVariant: true,
     prepare: ({ tapControl }) => tapControl('Show as grid'),
   },
-  { name: 'library-long', login: 'long', isNarrowToo: true },
+  { name: 'library-long', login: 'long', hasNarrowVariant: true },
   {
     name: 'library-long-grid',
     login: 'long',
-    isNarrowToo: true,
+    hasNarrowVariant: true,
     prepare: ({ tapControl }) => tapControl('Show as grid'),
   },
-  { name: 'library-empty', login: 'empty', isNarrowToo: true },
+  { name: 'library-empty', login: 'empty', hasNarrowVariant: true },
   {
     name: 'library-only-places',
     login: 'ana',
@@ -65,7 +65,7 @@ export const scenes = [
       await tapControl('Not watched');
     },
   },
-  { name: 'library-selection', login: 'ana', isNarrowToo: true, prepare: selectTwoItems },
+  { name: 'library-selection', login: 'ana', hasNarrowVariant: true, prepare: selectTwoItems },
   {
     name: 'library-selection-grid',
     login: 'ana',
@@ -87,7 +87,7 @@ export const scenes = [
   {
     name: 'library-pending',
     login: 'ana',
-    isNarrowToo: true,
+    hasNarrowVariant: true,
     async prepare({ page, setConditions }) {
       await setConditions({ isAirplaneMode: true });
       await setItemSyncState(page, 'Perfect Days', 'pending');
@@ -96,7 +96,7 @@ export const scenes = [
   {
     name: 'library-failed',
     login: 'ana',
-    isNarrowToo: true,
+    hasNarrowVariant: true,
     async prepare({ page, setConditions }) {
       await setConditions({ isAirplaneMode: true });
       await setItemSyncState(page, 'Perfect Days', 'pending');

@@ -42,7 +42,7 @@ async function dragSheetDown(page) {
   await page.mouse.up();
 }
 
-function defineScene(name, { prepare, ...options } = {}) {
+function createMapScene(name, { prepare, ...options } = {}) {
   return {
     name: `map-${name}`,
     login: 'ana',
@@ -71,14 +71,14 @@ function openPlaceCard(...names) {
 const openPinEditor = tapControls('No pin', 'Add pin for');
 
 export const scenes = [
-  defineScene('street', { isNarrowToo: true }),
-  defineScene('country', { prepare: ({ page }) => zoomOut(page, 9) }),
-  defineScene('world', { prepare: tapControls('Show all places') }),
-  defineScene('pin-card', {
-    isNarrowToo: true,
+  createMapScene('street', { hasNarrowVariant: true }),
+  createMapScene('country', { prepare: ({ page }) => zoomOut(page, 9) }),
+  createMapScene('world', { prepare: tapControls('Show all places') }),
+  createMapScene('pin-card', {
+    hasNarrowVariant: true,
     prepare: ({ page }) => tapMarker(page, 'Café da Esquina'),
   }),
-  defineScene('shared-spot', {
+  createMapScene('shared-spot', {
     async prepare({ page, setConditions }) {
       await setConditions({ isAirplaneMode: true });
       await page.evaluate(savePlaceAtSameSpot, {
@@ -88,48 +88,51 @@ export const scenes = [
       await tapMarker(page, 'Group of 2 places');
     },
   }),
-  defineScene('collapsed', { prepare: ({ page }) => dragSheetDown(page) }),
-  defineScene('list', { prepare: tapControls('Near me') }),
-  defineScene('unpinned', { prepare: tapControls('No pin') }),
-  defineScene('circle', { prepare: tapControls('My circle') }),
-  defineScene('long-text', {
+  createMapScene('collapsed', { prepare: ({ page }) => dragSheetDown(page) }),
+  createMapScene('list', { prepare: tapControls('Near me') }),
+  createMapScene('unpinned', { prepare: tapControls('No pin') }),
+  createMapScene('circle', { prepare: tapControls('My circle') }),
+  createMapScene('long-text', {
     login: 'long',
-    isNarrowToo: true,
+    hasNarrowVariant: true,
     prepare: ({ page }) => tapMarker(page, 'Pin'),
   }),
-  defineScene('permission-blocked', {
-    isNarrowToo: true,
+  createMapScene('permission-blocked', {
+    hasNarrowVariant: true,
     conditions: { locationPermission: 'blocked' },
   }),
-  defineScene('services-off', { conditions: { hasLocationServices: false } }),
-  defineScene('empty', {
+  createMapScene('services-off', { conditions: { hasLocationServices: false } }),
+  createMapScene('empty', {
     login: 'empty',
-    isNarrowToo: true,
+    hasNarrowVariant: true,
     conditions: { locationPermission: 'askable' },
   }),
-  defineScene('no-results', { login: 'long', prepare: tapControls('Places') }),
-  defineScene('circle-empty', { login: 'empty', prepare: tapControls('My circle') }),
-  defineScene('detail-near', { isNarrowToo: true, prepare: openPlaceCard('Tasca do Largo') }),
-  defineScene('detail-far', {
+  createMapScene('no-results', { login: 'long', prepare: tapControls('Places') }),
+  createMapScene('circle-empty', { login: 'empty', prepare: tapControls('My circle') }),
+  createMapScene('detail-near', {
+    hasNarrowVariant: true,
+    prepare: openPlaceCard('Tasca do Largo'),
+  }),
+  createMapScene('detail-far', {
     conditions: { position: SAMPLE_POSITIONS.Porto },
     prepare: openPlaceCard('Jardim do Torel'),
   }),
-  defineScene('detail-unpinned', {
-    isNarrowToo: true,
+  createMapScene('detail-unpinned', {
+    hasNarrowVariant: true,
     prepare: openPlaceCard('No pin', 'The bookshop with the cat'),
   }),
-  defineScene('collection', {
-    isNarrowToo: true,
+  createMapScene('collection', {
+    hasNarrowVariant: true,
     prepare: tapControls('Library', 'Collections', 'Lisbon, slowly', 'Show on map'),
   }),
-  defineScene('pin-editor', {
-    isNarrowToo: true,
+  createMapScene('pin-editor', {
+    hasNarrowVariant: true,
     async prepare(helpers) {
       await openPinEditor(helpers);
       await helpers.fillField('Coordinates or a map link', '38.7140, -9.1370');
     },
   }),
-  defineScene('pin-editor-error', {
+  createMapScene('pin-editor-error', {
     async prepare(helpers) {
       await openPinEditor(helpers);
       await helpers.fillField('Coordinates or a map link', 'next to the tram stop');

@@ -1,3 +1,5 @@
+import { openProfileRow } from '../navigation.mjs';
+
 const NOTE_BODY =
   'If you are in Lisbon this spring, this is the one. Eight tables, no bookings, and the owner picks your wine.';
 
@@ -6,33 +8,28 @@ async function openComposer({ tapControl }) {
   await tapControl('Write a note');
 }
 
-async function writeNote(scene, { body = NOTE_BODY, itemTitle }) {
-  await openComposer(scene);
-  await scene.tapControl('Link a save');
-  await scene.fillField('Search your saves', itemTitle);
-  await scene.tapControl(itemTitle);
-  await scene.fillField('Note', body);
+async function writeNote(helpers, { body = NOTE_BODY, itemTitle }) {
+  await openComposer(helpers);
+  await helpers.tapControl('Link a save');
+  await helpers.fillField('Search your saves', itemTitle);
+  await helpers.tapControl(itemTitle);
+  await helpers.fillField('Note', body);
 }
 
 function openConversations({ openDeepLink }) {
   return openDeepLink('findling://conversations');
 }
 
-async function openThread(scene, name = /^Teo/) {
-  await openConversations(scene);
-  await scene.tapControl(name);
+async function openThread(helpers, name = /^Teo/) {
+  await openConversations(helpers);
+  await helpers.tapControl(name);
 }
 
-async function openProfileRow({ tapControl }, rowName) {
-  await tapControl('Profile');
-  await tapControl(rowName);
-}
-
-async function sendOfflineMessage(scene) {
-  await openThread(scene);
-  await scene.setConditions({ isAirplaneMode: true });
-  await scene.fillField('Message', 'Booking two.');
-  await scene.tapControl('Send');
+async function sendOfflineMessage(helpers) {
+  await openThread(helpers);
+  await helpers.setConditions({ isAirplaneMode: true });
+  await helpers.fillField('Message', 'Booking two.');
+  await helpers.tapControl('Send');
 }
 
 /** Runs in the page. */
@@ -84,26 +81,26 @@ const composerScenes = [
   {
     name: 'notes-composer',
     login: 'ana',
-    isNarrowToo: true,
-    prepare: (scene) => writeNote(scene, { itemTitle: 'Tasca do Largo' }),
+    hasNarrowVariant: true,
+    prepare: (helpers) => writeNote(helpers, { itemTitle: 'Tasca do Largo' }),
   },
   {
     name: 'notes-composer-private-item',
     login: 'ana',
-    async prepare(scene) {
-      await writeNote(scene, {
+    async prepare(helpers) {
+      await writeNote(helpers, {
         body: 'Short, and it stays with you.',
         itemTitle: 'Pereira Maintains',
       });
-      await scene.tapControl('Publish');
+      await helpers.tapControl('Publish');
     },
   },
   {
     name: 'notes-composer-too-long',
     login: 'long',
-    async prepare(scene) {
-      await writeNote(scene, { body: `${NOTE_BODY} `.repeat(10), itemTitle: 'Restaurante e' });
-      await scene.scrollDown(2000);
+    async prepare(helpers) {
+      await writeNote(helpers, { body: `${NOTE_BODY} `.repeat(10), itemTitle: 'Restaurante e' });
+      await helpers.scrollDown(2000);
     },
   },
 ];
@@ -112,97 +109,102 @@ const myNotesScenes = [
   {
     name: 'notes-mine',
     login: 'ana',
-    isNarrowToo: true,
-    prepare: (scene) => openProfileRow(scene, 'My notes'),
+    hasNarrowVariant: true,
+    prepare: (helpers) => openProfileRow(helpers, 'My notes'),
   },
   {
     name: 'notes-mine-empty',
     login: 'empty',
-    prepare: (scene) => openProfileRow(scene, 'My notes'),
+    prepare: (helpers) => openProfileRow(helpers, 'My notes'),
   },
   {
     name: 'notes-mine-unsent',
     login: 'ana',
-    async prepare(scene) {
-      await scene.setConditions({ isAirplaneMode: true });
-      await writeNote(scene, { body: 'For a slow Sunday.', itemTitle: 'Perfect Days' });
-      await scene.tapControl('Publish');
-      await scene.page.evaluate(failPendingRows, 'notes');
-      await openComposer(scene);
-      await scene.fillField('Note', 'Off to Porto. Where should I eat?');
-      await scene.tapControl('Publish');
-      await openProfileRow(scene, 'My notes');
+    async prepare(helpers) {
+      await helpers.setConditions({ isAirplaneMode: true });
+      await writeNote(helpers, { body: 'For a slow Sunday.', itemTitle: 'Perfect Days' });
+      await helpers.tapControl('Publish');
+      await helpers.page.evaluate(failPendingRows, 'notes');
+      await openComposer(helpers);
+      await helpers.fillField('Note', 'Off to Porto. Where should I eat?');
+      await helpers.tapControl('Publish');
+      await openProfileRow(helpers, 'My notes');
     },
   },
 ];
 
 const listScenes = [
-  { name: 'notes-conversations', login: 'ana', isNarrowToo: true, prepare: openConversations },
+  { name: 'notes-conversations', login: 'ana', hasNarrowVariant: true, prepare: openConversations },
   { name: 'notes-conversations-empty', login: 'empty', prepare: openConversations },
   { name: 'notes-conversations-long-text', login: 'long', prepare: openConversations },
 ];
 
 const threadScenes = [
-  { name: 'notes-thread', login: 'ana', prepare: (scene) => openThread(scene, /^Noor/) },
-  { name: 'notes-thread-pending', login: 'ana', isNarrowToo: true, prepare: sendOfflineMessage },
+  { name: 'notes-thread', login: 'ana', prepare: (helpers) => openThread(helpers, /^Noor/) },
+  {
+    name: 'notes-thread-pending',
+    login: 'ana',
+    hasNarrowVariant: true,
+    prepare: sendOfflineMessage,
+  },
   {
     name: 'notes-thread-failed',
     login: 'ana',
-    async prepare(scene) {
-      await sendOfflineMessage(scene);
-      await scene.page.evaluate(failPendingRows, 'messages');
-      await scene.page.evaluate(clearTables, ['circleNotes']);
+    async prepare(helpers) {
+      await sendOfflineMessage(helpers);
+      await helpers.page.evaluate(failPendingRows, 'messages');
+      await helpers.page.evaluate(clearTables, ['circleNotes']);
     },
   },
   {
     name: 'notes-thread-first-reply',
     login: 'ana',
-    async prepare(scene) {
-      await editOffline(scene, clearTables, ['messages', 'conversations']);
-      await scene.tapControl('Circle');
-      await scene.tapControl('Reply');
+    async prepare(helpers) {
+      await editOffline(helpers, clearTables, ['messages', 'conversations']);
+      await helpers.tapControl('Circle');
+      await helpers.tapControl('Reply');
     },
   },
   {
     name: 'notes-thread-not-pulled',
     login: 'ana',
-    async prepare(scene) {
-      await editOffline(scene, clearTables, ['messages', 'cursors']);
-      await openThread(scene);
+    async prepare(helpers) {
+      await editOffline(helpers, clearTables, ['messages', 'cursors']);
+      await openThread(helpers);
     },
   },
   ...[4, 2000].map((messageCount) => ({
     name: `notes-thread-${messageCount}-earlier-messages`,
     login: 'ana',
-    async prepare(scene) {
-      await editOffline(scene, addEarlierMessages, messageCount);
-      await openThread(scene);
+    async prepare(helpers) {
+      await editOffline(helpers, addEarlierMessages, messageCount);
+      await openThread(helpers);
     },
   })),
   {
     name: 'notes-thread-long-text',
     login: 'long',
-    isNarrowToo: true,
-    async prepare(scene) {
-      await openThread(scene, /^Barth/);
-      await scene.fillField('Message', `${NOTE_BODY} `.repeat(10));
+    hasNarrowVariant: true,
+    async prepare(helpers) {
+      await openThread(helpers, /^Barth/);
+      await helpers.fillField('Message', `${NOTE_BODY} `.repeat(10));
     },
   },
   {
     name: 'notes-thread-message-menu',
     login: 'ana',
-    async prepare(scene) {
-      await openThread(scene);
-      await scene.tapControl(/Thursday, the late one/);
+    async prepare(helpers) {
+      await openThread(helpers);
+      await helpers.tapControl(/Thursday, the late one/);
     },
   },
   {
     name: 'notes-thread-blocked',
     login: 'ana',
-    async prepare(scene) {
-      await scene.setConditions({ isAirplaneMode: true });
-      await openThread(scene);
-      for (const name of ['More', 'Block @teo', 'Block']) await scene.tapControl(name);
+    async prepare(helpers) {
+      await helpers.setConditions({ isAirplaneMode: true });
+      await openThread(helpers);
+      for (const name of ['More', 'Block @teo', 'Block']) await helpers.tapControl(name);
     },
   },
 ];
@@ -211,8 +213,8 @@ const settingsScenes = ['granted', 'askable', 'blocked'].map((notificationPermis
   name: `notes-notifications-${notificationPermission}`,
   login: 'empty',
   conditions: { notificationPermission },
-  isNarrowToo: notificationPermission === 'blocked',
-  prepare: (scene) => openProfileRow(scene, 'Notifications'),
+  hasNarrowVariant: notificationPermission === 'blocked',
+  prepare: (helpers) => openProfileRow(helpers, 'Notifications'),
 }));
 
 export const scenes = [

@@ -1,5 +1,11 @@
 /** A scene that opens the profile of `handle`, if given, and then taps `controlNames` in turn. */
-function createScene({ handle, controlNames = [], isOffline = false, login = 'ana', ...scene }) {
+function createPeopleScene({
+  handle,
+  controlNames = [],
+  isOffline = false,
+  login = 'ana',
+  ...scene
+}) {
   return {
     ...scene,
     login,
@@ -30,7 +36,12 @@ const CONNECTIONS_CONTROL_NAMES = ['Profile', 'Following and followers'];
 
 const searchScenes = [
   { name: 'people-search-start', query: '', expectedText: 'Who do you trade tips with?' },
-  { name: 'people-search-results', query: '@No', expectedText: 'Noor Haddad', isNarrowToo: true },
+  {
+    name: 'people-search-results',
+    query: '@No',
+    expectedText: 'Noor Haddad',
+    hasNarrowVariant: true,
+  },
   { name: 'people-search-no-results', query: 'zzz', expectedText: 'No handle starts like that.' },
   {
     name: 'people-search-offline',
@@ -41,7 +52,7 @@ const searchScenes = [
 ].map(createSearchScene);
 
 const navigationScenes = [
-  { name: 'people-profile', handle: 'noor', isNarrowToo: true },
+  { name: 'people-profile', handle: 'noor', hasNarrowVariant: true },
   { name: 'people-profile-not-followed', handle: 'nora_l' },
   { name: 'people-profile-own', handle: 'ana_r' },
   { name: 'people-profile-unknown', handle: 'nobody_at_all' },
@@ -50,7 +61,7 @@ const navigationScenes = [
     name: 'people-profile-long-text',
     login: 'longFriend',
     handle: 'maximiliana_wilhelmi',
-    isNarrowToo: true,
+    hasNarrowVariant: true,
   },
   { name: 'people-profile-menu', handle: 'teo', controlNames: ['More'] },
   {
@@ -63,13 +74,13 @@ const navigationScenes = [
     name: 'people-report',
     handle: 'teo',
     controlNames: ['More', 'Report this person', 'Spam or a scam'],
-    isNarrowToo: true,
+    hasNarrowVariant: true,
   },
   {
     name: 'people-collection',
     handle: 'noor',
     controlNames: ['Lisbon lunches'],
-    isNarrowToo: true,
+    hasNarrowVariant: true,
   },
   {
     name: 'people-collection-offline',
@@ -89,7 +100,7 @@ const navigationScenes = [
     name: 'people-following-long-text',
     login: 'long',
     controlNames: CONNECTIONS_CONTROL_NAMES,
-    isNarrowToo: true,
+    hasNarrowVariant: true,
   },
   {
     name: 'people-blocked',
@@ -98,8 +109,8 @@ const navigationScenes = [
     isOffline: true,
   },
   { name: 'people-blocked-empty', controlNames: ['Profile', 'Blocked people'] },
-  { name: 'people-share', controlNames: ['Profile', 'Share my profile'], isNarrowToo: true },
-].map(createScene);
+  { name: 'people-share', controlNames: ['Profile', 'Share my profile'], hasNarrowVariant: true },
+].map(createPeopleScene);
 
 function markFollowsFailed(page) {
   return page.evaluate(() =>
@@ -112,7 +123,7 @@ function markFollowsFailed(page) {
 }
 
 function createRefusedFollowScene(options) {
-  const scene = createScene(options);
+  const scene = createPeopleScene(options);
   return {
     ...scene,
     async prepare(helpers) {

@@ -37,10 +37,10 @@ export const scenes = [
   {
     name: 'save-empty',
     login: 'ana',
-    isNarrowToo: true,
+    hasNarrowVariant: true,
     prepare: ({ tapControl }) => tapControl('Quick save'),
   },
-  createShareScene('link', { text: FILM_URL }, { isNarrowToo: true }),
+  createShareScene('link', { text: FILM_URL }, { hasNarrowVariant: true }),
   {
     name: 'save-link-inspected',
     login: 'ana',

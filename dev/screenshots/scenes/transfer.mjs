@@ -51,7 +51,7 @@ const MIXED_ARCHIVE = createUpload(
   }),
 );
 
-function defineScene(name, prepare, options) {
+function createTransferScene(name, prepare, options) {
   return {
     name: `transfer-${name}`,
     login: 'ana',
@@ -89,17 +89,17 @@ async function chooseUnreadableFile({ chooseFiles, waitForText }, name, text) {
 }
 
 export const scenes = [
-  defineScene('start', null, { isNarrowToo: true }),
-  defineScene('preview', openPreview, { isNarrowToo: true }),
-  defineScene('preview-skipped', async (helpers) => {
+  createTransferScene('start', null, { hasNarrowVariant: true }),
+  createTransferScene('preview', openPreview, { hasNarrowVariant: true }),
+  createTransferScene('preview-skipped', async (helpers) => {
     await openPreview(helpers);
     await helpers.scrollDown(2000);
   }),
-  defineScene('preview-collections', async (helpers) => {
+  createTransferScene('preview-collections', async (helpers) => {
     await openPreview(helpers);
     await helpers.tapControl('See all collections');
   }),
-  defineScene('progress', async (helpers) => {
+  createTransferScene('progress', async (helpers) => {
     await openPreview(helpers);
     // A disk that stalls in the second batch holds the import partway.
     await helpers.page.evaluate(() => {
@@ -111,45 +111,47 @@ export const scenes = [
     await helpers.tapControl(/^Import \d/);
     await helpers.waitForText('63%');
   }),
-  defineScene('summary', importArchive, { isNarrowToo: true }),
-  defineScene('undo', async (helpers) => {
+  createTransferScene('summary', importArchive, { hasNarrowVariant: true }),
+  createTransferScene('undo', async (helpers) => {
     await importArchive(helpers);
     await helpers.tapControl('Undo this import');
   }),
-  defineScene('history', async (helpers) => {
+  createTransferScene('history', async (helpers) => {
     await importArchive(helpers);
     await helpers.tapControl('Close');
   }),
-  defineScene('nothing-new', async (helpers) => {
+  createTransferScene('nothing-new', async (helpers) => {
     await importArchive(helpers);
     await helpers.tapControl('Close');
     await helpers.chooseFiles('Choose a file', MIXED_ARCHIVE);
     await helpers.waitForText('You already have');
   }),
-  defineScene('unknown-file', (helpers) =>
+  createTransferScene('unknown-file', (helpers) =>
     chooseUnreadableFile(helpers, 'contacts.csv', 'name,email'),
   ),
-  defineScene('ambiguous-date', (helpers) =>
+  createTransferScene('ambiguous-date', (helpers) =>
     chooseUnreadableFile(
       helpers,
       'WATCHLIST.csv',
       'Const,Title,Created\ntt1,The Long Tide,01/02/2024',
     ),
   ),
-  defineScene('disk-full', async (helpers) => {
+  createTransferScene('disk-full', async (helpers) => {
     await openPreview(helpers);
     await helpers.setConditions({ isDiskFull: true });
     await helpers.tapControl(/^Import \d/);
     await helpers.waitForText('The import stopped');
   }),
-  defineScene('export', ({ tapControl }) => tapControl('Export'), { isNarrowToo: true }),
-  defineScene('export-empty', ({ tapControl }) => tapControl('Export'), { login: 'empty' }),
-  defineScene('export-done', exportArchive),
-  defineScene('export-offline', async (helpers) => {
+  createTransferScene('export', ({ tapControl }) => tapControl('Export'), {
+    hasNarrowVariant: true,
+  }),
+  createTransferScene('export-empty', ({ tapControl }) => tapControl('Export'), { login: 'empty' }),
+  createTransferScene('export-done', exportArchive),
+  createTransferScene('export-offline', async (helpers) => {
     await helpers.setConditions(OFFLINE);
     await exportArchive(helpers);
   }),
-  defineScene('restore', async ({ chooseFiles, waitForText }) => {
+  createTransferScene('restore', async ({ chooseFiles, waitForText }) => {
     const item = {
       id: 'item-1',
       kind: 'book',

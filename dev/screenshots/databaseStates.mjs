@@ -1,15 +1,20 @@
 // States of the local database that no tap can reach.
 
-/** Sets the `syncState` of the item with `title`. */
-export function setItemSyncState(page, title, syncState) {
+/** Overwrites `fields` of the row whose title is `title`. */
+export function overwriteRow(page, { tableName, title, fields }) {
   return page.evaluate(
-    (fields) =>
+    (change) =>
       window.runtime.session.store.getState().account.database.write((batch) => {
-        const item = [...batch.tables.items.values()].find((row) => row.title === fields.title);
-        batch.putRow('items', { ...item, ...fields });
+        const rows = [...batch.tables[change.tableName].values()];
+        const row = rows.find((candidate) => candidate.title === change.title);
+        batch.putRow(change.tableName, { ...row, ...change.fields });
       }),
-    { title, syncState },
+    { tableName, title, fields },
   );
+}
+
+export function setItemSyncState(page, title, syncState) {
+  return overwriteRow(page, { tableName: 'items', title, fields: { syncState } });
 }
 
 /** Removes the items of every kind except `keptKinds` from the phone. */

@@ -1,0 +1,4 @@
+export async function openProfileRow({ tapControl }, rowName) {
+  await tapControl('Profile');
+  await tapControl(rowName);
+}
