@@ -51,6 +51,8 @@ export function useNoteForm({ initialItemId, onPublished }) {
     await publishNote(account, { ...fields, shouldShareItem: answer === 'confirm' });
     reset({ body: '', itemId: null });
     onPublished();
+    // An author who follows nobody has not been asked yet, and would miss the replies.
+    await account.device.notifications.requestPermission();
   }
   const [submitForm] = useAction(() => handleSubmit(publishFields)());
 

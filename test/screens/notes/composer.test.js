@@ -45,6 +45,15 @@ describe('publishing', () => {
     expect(await waitForNotes(app, phone)).toMatchObject([{ body: NOTE_BODY, itemId: item.id }]);
   });
 
+  test('asks for permission to notify the author of replies', async () => {
+    const { app, phone } = await writeNote();
+
+    await app.pressButton('Publish');
+    await app.findByText(QUEUED_MESSAGE);
+
+    expect(phone.device.notifications.permissionState.promptCount).toBe(1);
+  });
+
   test('links to the published note from the toast', async () => {
     const { app } = await writeNote();
     await app.pressButton('Publish');
