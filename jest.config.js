@@ -71,5 +71,7 @@ module.exports = {
     createPlatformProject('android', ['acceptance', 'device']),
   ],
   maxWorkers: 2,
+  // Each screen test file leaves its modules in the worker's heap, which would grow to gigabytes.
+  workerIdleMemoryLimit: '600MB',
   testTimeout: 90_000,
 };
