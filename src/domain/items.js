@@ -21,7 +21,8 @@ const ITEM_SCHEMAS = {
 
 const NO_PIN = { lat: null, lng: null };
 
-const ITEM_DEFAULTS = {
+export const EMPTY_ITEM_CONTENT = {
+  title: null,
   url: null,
   comment: null,
   imageUrl: null,
@@ -29,6 +30,10 @@ const ITEM_DEFAULTS = {
   lng: null,
   address: null,
   placeProviderId: null,
+};
+
+const ITEM_DEFAULTS = {
+  ...EMPTY_ITEM_CONTENT,
   isPrivate: false,
   isImported: false,
   doneAt: null,

@@ -1,21 +1,13 @@
 import isEqual from 'fast-deep-equal';
 
+import { EMPTY_ITEM_CONTENT } from './items';
 import { PHOTO_URL_FIELDS } from './photos';
 import { omitLocalFields } from './rows';
 import { COLLECTION_MAX_ENTRIES } from '../../functions/shared/limits';
 
 /** The content that a deleted row loses on the server. */
 const TOMBSTONE_FIELDS = {
-  items: {
-    title: null,
-    url: null,
-    comment: null,
-    imageUrl: null,
-    lat: null,
-    lng: null,
-    address: null,
-    placeProviderId: null,
-  },
+  items: EMPTY_ITEM_CONTENT,
   collections: { title: null, description: null, itemIds: [], lastAddedItemId: null },
   notes: { body: null, itemId: null },
 };
