@@ -16,9 +16,8 @@ function isNextMessage(messageTable, message) {
 
 /** Consecutive items share a transaction. Other rows go singly, within the rules' access-call limit. */
 function takeNextBatch(entries) {
-  const leadingEntries = entries.slice(0, ITEM_BATCH_SIZE);
-  const otherIndex = leadingEntries.findIndex(({ tableName }) => tableName !== 'items');
-  return otherIndex === -1 ? leadingEntries : leadingEntries.slice(0, Math.max(otherIndex, 1));
+  const otherIndex = entries.findIndex(({ tableName }) => tableName !== 'items');
+  return otherIndex === -1 ? entries : entries.slice(0, Math.max(otherIndex, 1));
 }
 
 /** Sends the pending queue to the server. */
