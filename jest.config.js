@@ -1,6 +1,7 @@
 /** Packages published only as ES modules, which Jest has to transform. */
 const ESM_PACKAGES = [
   '@exodus/bytes',
+  '@firebase/firestore',
   'dom-serializer',
   'domelementtype',
   'domhandler',
@@ -15,9 +16,14 @@ const ESM_PACKAGES = [
   'yocto-queue',
 ];
 
+const SHARED_OPTIONS = {
+  resolver: '<rootDir>/test/support/resolver.js',
+  testEnvironment: '<rootDir>/test/support/PhoneEnvironment.js',
+};
+
 const nodeProject = {
+  ...SHARED_OPTIONS,
   displayName: 'node',
-  testEnvironment: 'node',
   testMatch: ['<rootDir>/test/{browser,faults,functions,rules,sync,unit}/**/*.test.js'],
   setupFiles: ['<rootDir>/test/support/setupEnvironment.js'],
   transform: {
@@ -41,7 +47,6 @@ const NATIVE_PACKAGES = [
   '@?react-native',
   '@?expo',
   '@react-navigation',
-  '@firebase/firestore/dist/[^/]+[.]rn[.]js',
   '@gorhom',
   '@shopify',
   'standard-navigation',
@@ -49,11 +54,12 @@ const NATIVE_PACKAGES = [
 
 function createPlatformProject(platform, testDirectories) {
   return {
+    ...SHARED_OPTIONS,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testEnvironment: '<rootDir>/test/support/ScreenEnvironment.js',
+    // Resolves Firebase Auth to its Node build, which can reach the emulators.
+    testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
     testMatch: testDirectories.map((directory) => `<rootDir>/test/${directory}/**/*.test.js`),
-    resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: [
       '<rootDir>/test/support/setupEnvironment.js',
       '<rootDir>/test/support/setupScreens.js',

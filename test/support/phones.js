@@ -5,12 +5,11 @@ import { getApp } from 'firebase/app';
 import { getAuth, signInWithCustomToken } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 
+import { createEmulatorBackend } from './emulatorBackend';
 import { createPhoneProcess } from './phoneProcess';
-import { addStreamRecovery } from './streamRecovery';
 import { waitUntil } from './waitUntil';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/backend/settings';
 import { createLocalConfig } from '../../dev/localConfig';
-import { createBackend } from '../../src/services/backend';
 import { saveProfile } from '../../src/store/profile';
 import { selectUnsyncedEntries } from '../../src/store/unsyncedRows';
 import { createFakeDevice } from '../fakes/fakeDevice';
@@ -34,7 +33,7 @@ export function createPhone() {
   const config = createLocalConfig({ host: LOOPBACK_HOST, ports: PORTS });
   const device = createFakeDevice();
   const appName = randomUUID();
-  const backend = addStreamRecovery(createBackend({ config, device, appName }), device.network);
+  const backend = createEmulatorBackend({ config, device, appName });
   const phone = createPhoneProcess({ config, device, backend });
   // The Auth emulator accepts plain JSON as a custom token.
   phone.authenticate = (uid) =>
