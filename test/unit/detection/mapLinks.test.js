@@ -77,6 +77,19 @@ describe('the position', () => {
     });
   });
 
+  // Each link points at Tiananmen in its own datum.
+  test.each([
+    'https://uri.amap.com/marker?position=116.3975,39.9087',
+    'https://uri.amap.com/marker?position=116.3913,39.9073&coordinate=wgs84',
+    'https://api.map.baidu.com/marker?location=39.9151,116.4039',
+    'https://api.map.baidu.com/marker?location=39.9087,116.3975&coord_type=gcj02',
+  ])('of %s is converted to WGS 84', (text) => {
+    expect(parseSharedText(text)).toMatchObject({
+      lat: expect.closeTo(39.9073, 3),
+      lng: expect.closeTo(116.3913, 3),
+    });
+  });
+
   test.each([
     'geo:0,0?q=Pariser+Platz',
     'geo:91.5,13.3',

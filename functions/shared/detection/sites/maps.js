@@ -1,3 +1,4 @@
+import { readInDatum } from '../maps/datums.js';
 import { GOOGLE_MAPS_READERS } from '../maps/googleMaps.js';
 import {
   decodeGe0Code,
@@ -242,9 +243,9 @@ export const MAP_SITES = [
     domains: 'amap.com gaode.com',
     idPattern: /^\/(?:place|detail)\/.|[?&]poiid=/,
     readers: [
-      readParameter('position to', parseLngLat),
-      readParameter('q', parseLatLng),
-      readParameterPair('lat', 'lng'),
+      readInDatum('gcj02', readParameter('position to', parseLngLat)),
+      readInDatum('gcj02', readParameter('q', parseLatLng)),
+      readInDatum('gcj02', readParameterPair('lat', 'lng')),
       readParameter('name', parseName),
     ],
   },
@@ -253,7 +254,7 @@ export const MAP_SITES = [
     domains: 'map.baidu.com',
     idPattern: /^\/(?:poi\/|@)|[?&/]uid=/,
     readers: [
-      readParameter('location', parseLatLng),
+      readInDatum('bd09ll', readParameter('location', parseLatLng)),
       readParameter('title', parseName),
       readPattern(/^\/(?:poi|search)\/([^/?#@]+)/, parseName),
     ],
