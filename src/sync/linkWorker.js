@@ -15,14 +15,22 @@ export function createLinkWorker(context) {
   const { backend, database } = context;
   const queuedItemIds = new Set();
   let visibleItemIds = [];
+  let preview = null;
 
   function enqueueItem(item) {
     if (needsInspection(item) && !item.isImported) queuedItemIds.add(item.id);
   }
 
+  function takePreviewRequest(url) {
+    if (preview?.url !== url) return null;
+    const { request } = preview;
+    preview = null;
+    return request;
+  }
+
   async function fetchMetadata(url) {
     try {
-      return await backend.inspectLink(url);
+      return await (takePreviewRequest(url) ?? backend.inspectLink(url));
     } catch (error) {
       if (isRefusal(error)) return {};
       throw error;
@@ -62,6 +70,12 @@ export function createLinkWorker(context) {
 
   return {
     requestRun,
+
+    /** Inspects a link that is not saved yet. Saving it reuses this request. */
+    previewLink(url) {
+      preview = { url, request: backend.inspectLink(url) };
+      return preview.request;
+    },
 
     /** Rows call this as they come into view. Only the most recent ones are kept. */
     requestInspection(item) {

@@ -12,12 +12,12 @@ const INSPECTION_DELAY_MS = 400;
  * Without an answer they stay as detected offline, and sync inspects the link after the save.
  */
 export function useLinkPreview(values) {
-  const { backend } = useAccount();
+  const { sync } = useAccount();
   const { isOffline } = useSyncStatus();
   const [url] = useDebounce(values.url, INSPECTION_DELAY_MS);
   const shouldInspect = url !== null && url === values.url && !isOffline;
   const { value: metadata = {} } = useRemoteValue(shouldInspect ? ['linkPreview', url] : null, () =>
-    backend.inspectLink(url),
+    sync.workers.links.previewLink(url),
   );
 
   const { kind, title, imageUrl } = applyLinkMetadata(values, metadata);

@@ -69,6 +69,25 @@ describe('link inspection', () => {
     });
   });
 
+  test('reuses the result of the link’s preview', async () => {
+    const phone = await createMemoryPhone();
+    phone.linkMetadataByUrl.set(LINK.url, METADATA);
+    await phone.account.sync.workers.links.previewLink(LINK.url);
+    phone.linkMetadataByUrl.clear();
+
+    await saveSyncedItem(phone, LINK);
+
+    expect(phone.server.listRows('items')).toMatchObject([METADATA]);
+  });
+
+  test('inspects a link again after its preview failed', async () => {
+    const { phone } = await saveLinkOffline();
+
+    await expect(phone.account.sync.workers.links.previewLink(LINK.url)).rejects.toThrow();
+
+    expect(await reconnectAndGetItem(phone)).toMatchObject(METADATA);
+  });
+
   test('does not turn a restaurant into a place', async () => {
     const { phone } = await saveLinkOffline({ kind: 'restaurant' }, { kind: 'place' });
 
