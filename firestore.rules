@@ -293,6 +293,14 @@ service cloud.firestore {
         && isValidCollection(request.resource.data);
     }
 
+    // When the user last changed an item or a collection that followers can see.
+    match /changeMarkers/{userId} {
+      allow get: if isSignedIn() && isFollowerOf(userId);
+      allow create, update: if isSignedIn()
+        && isCaller(userId)
+        && request.resource.data == { 'serverUpdatedAt': request.time };
+    }
+
     match /notes/{noteId} {
       function hasNoteContent(note) {
         return isText(note.body, 1000) && (note.itemId == null || isId(note.itemId));

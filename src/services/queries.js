@@ -50,6 +50,11 @@ const QUERY_DEFINITIONS = {
   ],
   follows: ({ userId }) => ['follows', where('followerId', '==', userId)],
   followers: ({ userId }) => ['follows', where('followeeId', '==', userId)],
+  latestFollower: ({ userId }) => [
+    'follows',
+    where('followeeId', '==', userId),
+    ...pageByTime('serverCreatedAt', 'desc', { maxCount: 1 }),
+  ],
   blocks: ({ userId }) => ['blocks', where('blockerId', '==', userId)],
   usersByHandlePrefix: ({ prefix }) => [
     'users',

@@ -3,6 +3,7 @@ import { doc, runTransaction, serverTimestamp } from 'firebase/firestore';
 
 import { throwBackendError } from './backendErrors';
 import { convertToRow } from './documents';
+import { isSharedRow } from '../../functions/shared/sharing';
 
 function writeRow(transaction, snapshot, row) {
   const { id, serverCreatedAt, ...fields } = row;
@@ -33,17 +34,29 @@ export function createRowWriter(firestore) {
   }
 
   return {
-    /** Replaces each document by `getNextRow(id, remoteRow)`, and returns the resulting rows. */
+    /**
+     * Replaces each document by `getNextRow(id, remoteRow)`, and returns the resulting rows.
+     * A change that followers can see also advances the owner's change marker.
+     */
     updateRows(collectionPath, ids, getNextRow) {
       const paths = ids.map((id) => `${collectionPath}/${id}`);
-      return readThenWrite(paths, (transaction, snapshots) =>
-        snapshots.map((snapshot) => {
+      return readThenWrite(paths, (transaction, snapshots) => {
+        let changedSharedRow;
+        const nextRows = snapshots.map((snapshot) => {
           const remoteRow = convertToRow(snapshot);
           const nextRow = getNextRow(snapshot.id, remoteRow);
-          if (!isEqual(nextRow, remoteRow)) writeRow(transaction, snapshot, nextRow);
+          if (!isEqual(nextRow, remoteRow)) {
+            writeRow(transaction, snapshot, nextRow);
+            changedSharedRow ??= [remoteRow, nextRow].find(isSharedRow);
+          }
           return nextRow;
-        }),
-      );
+        });
+        if (changedSharedRow) {
+          const markerReference = doc(firestore, 'changeMarkers', changedSharedRow.ownerId);
+          transaction.set(markerReference, { serverUpdatedAt: serverTimestamp() });
+        }
+        return nextRows;
+      });
     },
 
     /** Creates a follow or a block, or deletes it when `fields` is null. */

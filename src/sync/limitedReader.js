@@ -48,6 +48,7 @@ export function createLimitedReader({ backend, connection }) {
   return {
     fetchEach,
     resolveNullIfDenied,
+    fetchRow: (collectionPath, id) => sendRead('fetchRow', collectionPath, id),
     fetchRows: (queryName, parameters) => sendRead('fetchRows', queryName, parameters),
     countRows: (queryName, parameters) => sendRead('countRows', queryName, parameters),
   };

@@ -52,6 +52,8 @@ export function createMemoryQueries(listRows) {
       pageByTime(listOwnRows(query), 'serverUpdatedAt', 'desc', { maxCount: 1 }),
     follows: ({ userId }) => listFollows('followerId', userId),
     followers: ({ userId }) => listFollows('followeeId', userId),
+    latestFollower: ({ userId }) =>
+      pageByTime(listFollows('followeeId', userId), 'serverCreatedAt', 'desc', { maxCount: 1 }),
     blocks: () => [],
     conversations: () => [],
     usersByHandles: ({ handles, until }) =>

@@ -5,6 +5,7 @@ import isEqual from 'fast-deep-equal';
 import { createEmitter } from './emitter';
 import { createMemoryQueries, isShared } from './memoryQueries';
 import { COLLECTION_MAX_ENTRIES } from '../../functions/shared/limits';
+import { isSharedRow } from '../../functions/shared/sharing';
 import { BackendError } from '../../src/domain/errors';
 
 function createMemoryAuth() {
@@ -33,6 +34,7 @@ export function createMemoryServer() {
     collections: new Map(),
     notes: new Map(),
     follows: new Map(),
+    changeMarkers: new Map(),
     deletionMarkers: new Map(),
   };
   const commitEmitter = createEmitter();
@@ -48,6 +50,9 @@ export function createMemoryServer() {
     serverTime += 1000;
     const timestamp = serverTime + timestampOffsetMs;
     for (const row of rows) {
+      if ([tables[collectionPath].get(row.id), row].some(isSharedRow)) {
+        tables.changeMarkers.set(row.ownerId, { id: row.ownerId, serverUpdatedAt: timestamp });
+      }
       tables[collectionPath].set(row.id, {
         serverCreatedAt: timestamp,
         ...row,

@@ -58,6 +58,7 @@ beforeEach(async () => {
     ...buildConversationDocuments({ noteId: 'other', noteAuthorId: 'ben', replierId: userId }),
     [`blocks/${userId}_cleo`]: buildBlock(userId, 'cleo'),
     [`blocks/cleo_${userId}`]: buildBlock('cleo', userId),
+    [`changeMarkers/${userId}`]: {},
     'collections/heists': buildCollection(userId),
   });
   followCreations = await Promise.all([
@@ -162,8 +163,8 @@ test('does not let the marker of a crashed deletion expire', async () => {
 
 test.each([
   [2, 'between the two directions of follows'],
-  [15, 'between messages and their conversation'],
-  [20, 'after deleting the Auth user'],
+  [16, 'between messages and their conversation'],
+  [21, 'after deleting the Auth user'],
 ])('resumes after a crash at commit %d, %s', async (commitNumber) => {
   await crashDeletion(commitNumber);
 

@@ -194,7 +194,10 @@ describe('reads and writes nothing for', () => {
       imageUrl: 'https://example.org/getMedia?id=a',
     });
 
-    await expectNoAccess('save', await updateSource('save', { title: 'Ronin' }));
+    await expectNoAccess(
+      'save',
+      await updateSource('save', { title: 'Ronin', updatedAt: Date.now() }),
+    );
   });
 
   test('a save older than the Circle’s window that is made visible', async () => {

@@ -20,7 +20,7 @@ describe('follows', () => {
     });
   });
 
-  describe.each(['follows', 'followers'])('the %s query', (queryName) => {
+  describe.each(['follows', 'followers', 'latestFollower'])('the %s query', (queryName) => {
     test.each(listOutcomes(['owner']))('by %s is %s', async (role, expected) => {
       const request = getClient(role).fetchRows(queryName, { userId: 'owner' });
 

@@ -86,6 +86,16 @@ export function recordDocumentReads(phone) {
   return reads;
 }
 
+/** Returns a list that receives the name of each later query that reads documents. */
+export function recordQueryNames({ link }) {
+  const queryNames = [];
+  link.interceptRequest = ({ methodName, args, sendRequest }) => {
+    if (methodName === 'fetchRows') queryNames.push(args[0]);
+    return sendRequest();
+  };
+  return queryNames;
+}
+
 /** Returns a list that receives each report that the server accepts. */
 export function recordReports({ link }) {
   const reports = [];

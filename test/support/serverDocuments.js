@@ -112,6 +112,7 @@ export function buildFollowDocuments(followerIds, followeeId) {
 export function addServerTimestamps(path, fields, timestamp) {
   const collectionId = path.split('/').at(-2);
   if (collectionId === 'handles') return fields;
+  if (collectionId === 'changeMarkers') return { serverUpdatedAt: timestamp, ...fields };
   if (['users', 'items', 'collections', 'notes', 'conversations'].includes(collectionId)) {
     return { serverCreatedAt: timestamp, serverUpdatedAt: timestamp, ...fields };
   }

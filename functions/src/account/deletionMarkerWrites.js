@@ -55,6 +55,7 @@ export async function handleDeletionMarkerWrite(firestore, { id: userId, after: 
   await deleteInBatches(queryFollowers(firestore, { userId }));
   await deleteInBatches(queryFollowees(firestore, { userId }));
   await firestore.doc(`users/${userId}`).delete();
+  await firestore.doc(`changeMarkers/${userId}`).delete();
   for (const query of queryAccountRows(firestore, { userId })) await deleteInBatches(query);
   await deleteConversations(firestore, userId);
   await clearCredit(firestore, userId);

@@ -1,3 +1,4 @@
+import { advanceChangeMarker } from './changeMarker.js';
 import { updateCredit } from './credit.js';
 import { copyResavePhoto } from './resavePhoto.js';
 import { fanOutChange } from '../feed/fanOut.js';
@@ -10,6 +11,7 @@ export async function handleItemWrite(firestore, change) {
   // Before the fan-out, so that followers fetch the verified credit and the copied photo.
   await updateCredit(firestore, change);
   await copyResavePhoto(firestore, change);
+  await advanceChangeMarker(firestore, change);
   await fanOutChange(firestore, 'save', change);
   await deleteReplacedMedia(firestore, {
     userId: before?.ownerId,

@@ -17,8 +17,12 @@ const groupByOwner = memoizeByIdentity((table) => groupByKey(table.values(), (ro
 async function fetchChanges(reader, tables, ownerId) {
   const cursorId = getFolloweeCursorId(ownerId);
   const cursor = tables.cursors.get(cursorId);
-  const storedItems = groupByOwner(tables.circleItems).get(ownerId) ?? [];
+  // Read before the rows, so that a change during the pull is found by the next one.
+  const marker = await reader.fetchRow('changeMarkers', ownerId);
+  const markerTime = marker?.serverUpdatedAt ?? 0;
+  if (markerTime === cursor?.markerTime) return { itemResults: [], collectionResults: [], cursor };
 
+  const storedItems = groupByOwner(tables.circleItems).get(ownerId) ?? [];
   const [places, collections, libraryItems] = await Promise.all([
     pullSharedRows(reader, {
       queryName: 'personPlaces',
@@ -44,6 +48,7 @@ async function fetchChanges(reader, tables, ownerId) {
     cursor: {
       id: cursorId,
       followeeId: ownerId,
+      markerTime,
       places: places.cursor,
       collections: collections.cursor,
       libraryItems: libraryItems.cursor,

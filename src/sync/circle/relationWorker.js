@@ -1,9 +1,6 @@
 import { hasPulledRelations, RELATIONS_CURSOR_ID } from '../../store/relations';
 import { createSyncTask } from '../syncTask';
 
-/** Each is the name of both a table and a query. */
-const RELATION_NAMES = ['blocks', 'follows', 'followers'];
-
 /** Keeps every row that is unsynced, or that was changed or pushed while the request was in flight. */
 function replaceRelations(batch, tableName, { remoteRows, tableAtRequest }) {
   const table = batch.tables[tableName];
@@ -19,22 +16,36 @@ function replaceRelations(batch, tableName, { remoteRows, tableAtRequest }) {
   }
 }
 
+/**
+ * A user has no say in their number of followers, so the set is read only when it has changed: a new
+ * follower is the latest one, and a lost one lowers the count.
+ */
+async function fetchFollowers({ reader, userId }, followerTable) {
+  const [followerCount, latestRows] = await Promise.all([
+    reader.countRows('followers', { userId }),
+    reader.fetchRows('latestFollower', { userId }),
+  ]);
+  const isUnchanged =
+    followerCount === followerTable.size &&
+    latestRows.every((row) => row.serverCreatedAt === followerTable.get(row.id)?.serverCreatedAt);
+  return isUnchanged ? [...followerTable.values()] : reader.fetchRows('followers', { userId });
+}
+
 /** Pulls follows, followers and blocks as whole sets, because their deletion leaves no tombstone. */
 export function createRelationWorker(context) {
   const { database, reader, runExclusively, userId } = context;
 
   async function pullRelations() {
     const tables = database.getTables();
-    const rowSets = await Promise.all(
-      RELATION_NAMES.map((queryName) => reader.fetchRows(queryName, { userId })),
-    );
+    const [blocks, follows, followers] = await Promise.all([
+      reader.fetchRows('blocks', { userId }),
+      reader.fetchRows('follows', { userId }),
+      fetchFollowers(context, tables.followers),
+    ]);
     await database.write((batch) => {
-      RELATION_NAMES.forEach((tableName, index) =>
-        replaceRelations(batch, tableName, {
-          remoteRows: rowSets[index],
-          tableAtRequest: tables[tableName],
-        }),
-      );
+      for (const [tableName, remoteRows] of Object.entries({ blocks, follows, followers })) {
+        replaceRelations(batch, tableName, { remoteRows, tableAtRequest: tables[tableName] });
+      }
       if (!hasPulledRelations(batch.tables)) batch.putRow('cursors', { id: RELATIONS_CURSOR_ID });
     });
   }

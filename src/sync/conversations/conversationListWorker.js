@@ -20,7 +20,7 @@ function inferReadState(tables, conversation, userId) {
 
 /** Keeps every conversation of the user on the phone. */
 export function createConversationListWorker(context) {
-  const { backend, connection, database, reader, runExclusively, userId } = context;
+  const { database, reader, runExclusively, userId } = context;
   let livePage = null;
 
   function fetchPage(afterRow) {
@@ -33,9 +33,7 @@ export function createConversationListWorker(context) {
 
   /** Resolves with null for a deleted conversation, which the rules deny to the note's author. */
   function fetchConversation(id) {
-    return reader.resolveNullIfDenied(
-      connection.trackRequest(backend.fetchRow('conversations', id)),
-    );
+    return reader.resolveNullIfDenied(reader.fetchRow('conversations', id));
   }
 
   /** Pages back to `cursor`. The result holds every conversation that changed after its `since`. */

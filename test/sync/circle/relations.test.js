@@ -8,8 +8,8 @@ import {
   unblockPerson,
   unfollowPerson,
 } from '../../../src/store/relations';
-import { createFollowingPhones } from '../../support/circle';
-import { fetchPerson } from '../../support/follows';
+import { createFollowingPhones, recordQueryNames } from '../../support/circle';
+import { fetchPerson, followAndSync } from '../../support/follows';
 import { createSecondPhone, createSignedInPhone, waitUntilPushed } from '../../support/phones';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -46,6 +46,26 @@ test('the followed person learns who follows them', async () => {
 
   expect(selectFollowerIds(noor.getTables())).toEqual(new Set([ana.user.userId]));
   expect(noor.getTables().people.get(ana.user.userId).displayName).toBe('Ana');
+});
+
+test('an unchanged set of followers is not read again', async () => {
+  const { noor } = await createFollowingPhones();
+  const queryNames = recordQueryNames(noor);
+
+  await noor.account.sync.syncNow();
+
+  expect(queryNames).not.toContain('followers');
+});
+
+test('a follower who replaces another is pulled although the count is the same', async () => {
+  const { ana, noor } = await createFollowingPhones();
+  const theo = await createSignedInPhone({ displayName: 'Theo' });
+  await unfollowPerson(ana.account, noor.user.userId);
+  await waitUntilPushed(ana);
+
+  await followAndSync(theo, noor);
+
+  expect(selectFollowerIds(noor.getTables())).toEqual(new Set([theo.user.userId]));
 });
 
 test('an unfollow on another phone arrives at the next sync', async () => {

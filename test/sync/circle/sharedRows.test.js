@@ -9,6 +9,7 @@ import {
   publishItem,
   publishItemEdit,
   recordDocumentReads,
+  recordQueryNames,
   syncAfterFanOut,
 } from '../../support/circle';
 
@@ -56,8 +57,8 @@ test('an entry that turns private before its first revalidation is evicted', asy
   expect(ana.getTables().circleItems.size).toBe(0);
 });
 
-test('a reopen reads no document that has not changed', async () => {
-  const { ana, collection } = await shareOldCollection([
+test('a reopen reads only the change marker of a person with no change', async () => {
+  const { ana, noor, collection } = await shareOldCollection([
     OLD_BOOK_FIELDS,
     BOOK_FIELDS,
     PLACE_FIELDS,
@@ -69,17 +70,44 @@ test('a reopen reads no document that has not changed', async () => {
   await ana.killApp();
   await ana.runtime.syncInBackground();
 
-  expect(reads).toEqual([]);
+  expect(reads).toEqual([['changeMarkers', noor.user.userId]]);
 });
 
-test('a new save does not cause stored entries to be read again', async () => {
+test('a private save causes no query of its owner’s rows', async () => {
+  const { ana, noor } = await createFollowingPhones();
+  await publishItem(noor, { ...PLACE_FIELDS, isPrivate: true });
+  const queryNames = recordQueryNames(ana);
+
+  await ana.account.sync.syncNow();
+
+  expect(queryNames).not.toContain('personPlaces');
+});
+
+test('a place that turns private during a pull is evicted by the next one', async () => {
+  const { ana, noor } = await createFollowingPhones();
+  const place = await publishItem(noor, { ...PLACE_FIELDS, isImported: true });
+  ana.link.interceptRequest = async ({ args, sendRequest }) => {
+    const result = await sendRequest();
+    if (args[0] === 'personPlaces') await publishItemEdit(noor, place, { isPrivate: true });
+    return result;
+  };
+  await ana.account.sync.syncNow();
+  expect(ana.getTables().circleItems.size).toBe(1);
+
+  await ana.account.sync.syncNow();
+
+  expect(ana.getTables().circleItems.size).toBe(0);
+});
+
+test('a new save does not cause verified entries to be read again', async () => {
   const { ana, noor, items, collection } = await shareOldCollection([OLD_BOOK_FIELDS]);
   await openCollection(ana, collection);
-  await ana.account.sync.syncNow();
+  await publishItem(noor);
+  await syncAfterFanOut(ana, 1);
   await publishItem(noor);
   const reads = recordDocumentReads(ana);
 
-  await syncAfterFanOut(ana, 1);
+  await syncAfterFanOut(ana, 2);
 
   expect(reads).not.toContainEqual(['items', items[0].id]);
 });
