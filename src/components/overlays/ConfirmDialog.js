@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -22,7 +23,26 @@ export function ConfirmDialog({
   onChoose,
 }) {
   const styles = useStyles(createStyles);
+  const [isEnabled, setIsEnabled] = useState(false);
   useAnnouncement(title);
+
+  // The second press of a double tap on the opening control can land on one of the buttons.
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsEnabled(true), DURATIONS_MS.doubleTap);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  // `disabled` ignores presses without the dimmed look of `isDisabled`.
+  function renderButton(label, variant, choice) {
+    return (
+      <Button
+        label={label}
+        variant={variant}
+        disabled={!isEnabled}
+        onPress={() => onChoose(choice)}
+      />
+    );
+  }
 
   return (
     <Overlay onDismiss={() => onChoose(null)}>
@@ -37,19 +57,9 @@ export function ConfirmDialog({
             <Headline variant="section">{title}</Headline>
             {Boolean(message) && <AppText tone="secondary">{message}</AppText>}
             <View style={styles.buttons}>
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'danger' : 'primary'}
-                onPress={() => onChoose('confirm')}
-              />
-              {secondaryLabel && (
-                <Button
-                  label={secondaryLabel}
-                  variant="secondary"
-                  onPress={() => onChoose('secondary')}
-                />
-              )}
-              <Button label={cancelLabel} variant="secondary" onPress={() => onChoose(null)} />
+              {renderButton(confirmLabel, isDestructive ? 'danger' : 'primary', 'confirm')}
+              {secondaryLabel && renderButton(secondaryLabel, 'secondary', 'secondary')}
+              {renderButton(cancelLabel, 'secondary', null)}
             </View>
           </ScrollView>
         </Animated.View>

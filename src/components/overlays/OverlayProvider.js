@@ -16,7 +16,7 @@ export function OverlayProvider({ children }) {
       <ConfirmContext value={requestConfirmation}>
         <OverlayHost onOverlayOpen={hideNonErrorToast}>
           {children}
-          {request && <ConfirmDialog {...request} />}
+          {request && <ConfirmDialog key={request.title} {...request} />}
         </OverlayHost>
         {toast && <Toast key={toast.id} {...toast.options} onHide={hideToast} />}
       </ConfirmContext>

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { Button } from '../../../src/components/controls/Button';
 import { UserFacingError } from '../../../src/domain/errors';
@@ -84,8 +84,20 @@ test.each([
   const dialog = { title: 'Sign out?', confirmLabel: 'Sign out', secondaryLabel: 'Sync first' };
   const handleChoice = jest.fn();
   await startAction(({ requestConfirmation }) => requestConfirmation(dialog).then(handleChoice));
+  await screen.findByRole('button', { name: buttonName, disabled: false });
 
   await pressButton(buttonName);
 
   expect(handleChoice).toHaveBeenCalledWith(expectedChoice);
+});
+
+test('the second press of a double tap does not answer the dialog that the first opened', async () => {
+  jest.useFakeTimers();
+  const dialog = { title: 'Delete account?', confirmLabel: 'Delete', isDestructive: true };
+  const handleChoice = jest.fn();
+  await startAction(({ requestConfirmation }) => requestConfirmation(dialog).then(handleChoice));
+
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Delete' }));
+
+  expect(handleChoice).not.toHaveBeenCalled();
 });

@@ -53,6 +53,7 @@ test.each([
     const navigation = await renderChangedForm();
 
     await pressButton('Back');
+    await screen.findByRole('button', { name: buttonName, disabled: false });
     await pressButton(buttonName);
 
     expect(navigation.getCurrentRoute().name).toBe(expectedRouteName);

@@ -27,7 +27,7 @@ function renderScreen(params) {
 }
 
 async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 async function chooseFile(file) {
