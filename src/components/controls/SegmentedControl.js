@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { TabList } from './TabList';
 import { Touchable } from './Touchable';
 import { useStyles } from '../../theme/useStyles';
 import { AppText } from '../text/AppText';
@@ -9,7 +10,7 @@ export function SegmentedControl({ options, value, onChange, style }) {
   const styles = useStyles(createStyles);
 
   return (
-    <View role="tablist" style={[styles.track, style]}>
+    <TabList style={[styles.track, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -34,7 +35,7 @@ export function SegmentedControl({ options, value, onChange, style }) {
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

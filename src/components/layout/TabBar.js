@@ -2,6 +2,7 @@ import { Platform, View } from 'react-native';
 
 import { useStyles } from '../../theme/useStyles';
 import { IconButton } from '../controls/IconButton';
+import { TabList } from '../controls/TabList';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../graphics/Icon';
 import { UnreadDot } from '../status/UnreadDot';
@@ -38,8 +39,7 @@ export function TabBar({ state, descriptors, navigation, insets, onAddPress }) {
   const middleIndex = Math.ceil(tabs.length / 2);
 
   return (
-    <View
-      role="tablist"
+    <TabList
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP_POINTS, 0) }]}
     >
       {tabs.slice(0, middleIndex)}
@@ -54,7 +54,7 @@ export function TabBar({ state, descriptors, navigation, insets, onAddPress }) {
         />
       </View>
       {tabs.slice(middleIndex)}
-    </View>
+    </TabList>
   );
 }
 

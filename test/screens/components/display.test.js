@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { CollectionCover } from '../../../src/components/collections/CollectionCover';
+import { TabList } from '../../../src/components/controls/TabList';
 import { Avatar } from '../../../src/components/graphics/Avatar';
 import { KindPicker } from '../../../src/components/items/KindPicker';
 import { MediaRow } from '../../../src/components/lists/MediaRow';
@@ -33,6 +34,12 @@ test('a handle inside a label is not uppercased', async () => {
   );
 
   expect(screen.getByText('@noor')).toHaveStyle({ textTransform: 'none' });
+});
+
+test('a tab list has the tab bar trait on iOS', async () => {
+  await renderComponent(<TabList aria-label="Views" />);
+
+  expect(screen.getByLabelText('Views')).toHaveProp('accessibilityRole', 'tabbar');
 });
 
 test('a row gives its secondary lines to screen readers', async () => {
