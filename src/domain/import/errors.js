@@ -4,7 +4,7 @@ import { formatCount } from '../formatCount';
 
 /**
  * A file that cannot be imported. `code` is 'unknown-format', 'damaged', 'too-large',
- * 'newer-version' or 'ambiguous-dates'; the last carries `dateReadings`.
+ * 'passwords', 'newer-version' or 'ambiguous-dates'; the last carries `dateReadings`.
  */
 export class ImportError extends UserFacingError {
   constructor(code, message, { cause, dateReadings } = {}) {
@@ -29,6 +29,13 @@ export function createDamagedFileError(fileName, explanation, cause) {
     'damaged',
     `“${fileName}” looks damaged: ${explanation}. Download it again, then try once more.`,
     { cause },
+  );
+}
+
+export function createPasswordFileError(fileName) {
+  return new ImportError(
+    'passwords',
+    `“${fileName}” holds passwords, so Findling takes nothing from it.`,
   );
 }
 

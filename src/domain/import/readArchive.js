@@ -45,7 +45,7 @@ function* readEntries(file, entries) {
         if (source) sources.push(source);
         rowCount += source?.entries.length ?? 0;
       } catch (error) {
-        if (error.code !== 'damaged') throw error;
+        if (!['damaged', 'passwords'].includes(error.code)) throw error;
         skippedFiles.push(createSkippedFile(path, error.message));
       }
       assertRowCountWithinLimit(file.fileName, rowCount);

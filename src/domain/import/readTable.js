@@ -1,6 +1,10 @@
 import Papa from 'papaparse';
 
-import { assertRowCountWithinLimit, createDamagedFileError } from './errors';
+import {
+  assertRowCountWithinLimit,
+  createDamagedFileError,
+  createPasswordFileError,
+} from './errors';
 import { forEachInSteps, scaleProgress } from '../steps';
 import { TABLE_FORMATS } from './formats/tableFormats';
 import { foldText } from '../../../functions/shared/text';
@@ -10,6 +14,8 @@ const EXCEL_DELIMITER_LINE_PATTERN = /^sep=.\n/i;
 const HEADER_SEARCH_ROWS = 30;
 const HEADER_SEARCH_LENGTH = 100_000;
 const ROWS_PER_CHUNK = 1000;
+/** A list of logins also has titles and URLs. Safari exports one beside the bookmarks. */
+const PASSWORD_COLUMNS = ['Password', 'Login password'];
 
 function normalizeColumnName(name) {
   return foldText(name).replace(/[\s_\-()"*:]/g, '');
@@ -36,15 +42,20 @@ function matchColumnNames(format, cells) {
   return columnIndexes;
 }
 
+function hasColumn(cells, columnName) {
+  return cells.map(normalizeColumnName).includes(normalizeColumnName(columnName));
+}
+
 function findHeader(format, rows) {
   for (const [headerIndex, cells] of rows.entries()) {
     if (cells.filter(Boolean).length < format.requiredFields.length) continue;
+    if (format.excludedColumns?.some((name) => hasColumn(cells, name))) continue;
     const columnIndexes = {
       ...format.inferColumns?.(cells, rows.slice(headerIndex + 1)),
       ...matchColumnNames(format, cells),
     };
     if (format.requiredFields.every((field) => field in columnIndexes)) {
-      return { headerIndex, columnIndexes };
+      return { headerCells: cells, headerIndex, columnIndexes };
     }
   }
   return null;
@@ -95,7 +106,11 @@ export function* readTable(fileName, rawText) {
   const layout = findLayout(text);
   if (!layout) return null;
 
-  const { format, headerIndex, columnIndexes } = layout;
+  const { format, headerCells, headerIndex, columnIndexes } = layout;
+  if (PASSWORD_COLUMNS.some((name) => hasColumn(headerCells, name))) {
+    throw createPasswordFileError(fileName);
+  }
+
   const rows = yield* scaleProgress(parseRows(fileName, text, layout), 0, 0.5);
   const fields = Object.keys(format.columns);
   const columnCount = rows[headerIndex].length;

@@ -131,3 +131,16 @@ test('refuses a truncated archive', () => {
 test('refuses an archive without an export', () => {
   expect(() => parseImportFile(createArchive({ 'notes.txt': 'Milk' }))).toThrow('no saves inside');
 });
+
+test('takes the bookmarks of a Safari archive and skips its passwords', () => {
+  const archive = createArchive({
+    'Bookmarks.html':
+      '<!DOCTYPE NETSCAPE-Bookmark-file-1><DT><A HREF="https://example.org/">Essay</A>',
+    'Passwords.csv': 'Title,URL,Username,Password\nBank (ana),https://bank.example/,ana,secret',
+  });
+
+  expect(parseImportFile(archive)).toMatchObject({
+    items: [{ title: 'Essay' }],
+    skippedRows: [{ title: 'Passwords.csv', reason: expect.stringContaining('holds passwords') }],
+  });
+});

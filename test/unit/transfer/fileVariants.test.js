@@ -140,3 +140,27 @@ test('removes control characters from a title', () => {
 
   expect(parseImportFile(createTextFile('diary.csv', text)).items[0].title).toBe('Harbour Lights');
 });
+
+test('refuses a list of passwords', () => {
+  const text = 'name,url,username,password,note\nBank,https://bank.example/,ana,secret,PIN 1234';
+
+  expect(() => parseImportFile(createTextFile('logins.csv', text))).toThrow('holds passwords');
+});
+
+test('reads a table with a Kind column and a Google Maps link as a spreadsheet', () => {
+  const text = 'Title,Kind,URL\nPiranesi,book,\nRamiro,restaurant,https://maps.google.com/?cid=1';
+
+  expect(parseImportFile(createTextFile('saves.csv', text)).items).toMatchObject([
+    { title: 'Piranesi', kind: 'book', comment: null },
+    { title: 'Ramiro', kind: 'restaurant', comment: null },
+  ]);
+});
+
+test('keeps the coordinates of a wide table with a Google Maps link', () => {
+  const text =
+    'Name,Date,Link,Address,Lat,Lng\nRamiro,,https://maps.google.com/?cid=1,,38.72,-9.13';
+
+  expect(parseImportFile(createTextFile('trip.csv', text)).items).toMatchObject([
+    { lat: 38.72, lng: -9.13 },
+  ]);
+});

@@ -1,6 +1,8 @@
 import { getFileStem } from '../fileNames';
 
 const MAPS_URL_PATTERN = /^\s*https?:\/\/(www\.google\.[a-z.]+\/maps|maps\.google\.)/i;
+/** Title, note, URL, tags and comment. */
+const LIST_MAX_COLUMN_COUNT = 5;
 
 /** A Takeout list. Its header is in the account's language, in the order title, note, URL. */
 export const googleListFormat = {
@@ -11,7 +13,9 @@ export const googleListFormat = {
     comment: ['Comment', 'Kommentar', 'Commentaire', 'Comentario', 'Commento'],
   },
   requiredFields: ['title', 'note', 'url'],
+  excludedColumns: ['Kind'],
   inferColumns(headerCells, dataRows) {
+    if (headerCells.filter(Boolean).length > LIST_MAX_COLUMN_COUNT) return null;
     const isList = dataRows.some((cells) => MAPS_URL_PATTERN.test(cells[2]));
     if (!isList || MAPS_URL_PATTERN.test(headerCells[2])) return null;
     return { title: 0, note: 1, url: 2, comment: Math.max(3, headerCells.length - 1) };

@@ -11,7 +11,7 @@ export const spreadsheetFormat = {
     title: ['Title', 'Name'],
     url: ['URL', 'Link'],
     kind: ['Kind'],
-    comment: ['Comment'],
+    comment: ['Comment', 'Note', 'Notes'],
     address: ['Address'],
     lat: ['Latitude', 'Lat'],
     lng: ['Longitude', 'Lng', 'Lon'],

@@ -11,6 +11,7 @@ import { spreadsheetFormat } from './spreadsheet';
 /**
  * The delimited formats, the most specific first. Each has:
  * - `columns`: the header names of each field; `requiredFields`: those that identify the format
+ * - `excludedColumns`, optional: header names that the format never has
  * - `inferColumns(headerCells, dataRows)`, optional: column indexes for a header in any language
  * - `describeTable({ fileName, columnIndexes, leadingRows })`: the source's fields but `entries`
  * - `mapRow(row, table)`: the row's entry (see buildItem.js)
