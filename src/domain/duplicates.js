@@ -9,8 +9,8 @@ const TRACKING_PARAMETER_PATTERN = new RegExp(
   `^(?:${[
     '(?:utm|mc|pk|mtm|_hs|_branch|pf_rd|pd_rd)_\\w+',
     '(?:fb|g|d|ms|y|tw|tt)cl(?:k)?id|[gw]braid|gad_source|srsltid|mibextid|mkt_tok|_ga|_gl',
-    'igsh(?:id)?|si|ref|ref_|ref_src|referrer|smid|spm|trk|trkid|wprov|share_id',
-    'g_st|g_ep|entry(?==(?:ttu|tts|gps)$)|from_search|from_srp',
+    'igsh(?:id)?|si|ref|ref_|ref_src|referrer|smid|spm|trk|trkid|wprov|(?:unique_)?share_id',
+    'g_st|g_ep|entry(?==(?:ttu|tts|gps)$)|feature(?==shared?$)|from_search|from_srp',
   ].join('|')})(?:=|$)`,
   'i',
 );

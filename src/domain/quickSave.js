@@ -2,8 +2,8 @@
 // touched that field, so it follows the text, photos, position and collections.
 import { formatShortDate } from './timeLabels';
 import { refinePlaceKind } from '../../functions/shared/detection/foodWords';
+import { findRemark } from '../../functions/shared/detection/remark';
 import { isPlaceKind } from '../../functions/shared/kinds';
-import { TITLE_MAX_LENGTH } from '../../functions/shared/limits';
 import { parseSharedText } from '../../functions/shared/parseSharedText';
 
 export const EMPTY_FORM = {
@@ -55,8 +55,6 @@ export function resolveForm(form, collections) {
   const detected = parseSharedText(form.text);
   const title = form.title ?? detected.title;
   const kind = form.kind ?? refinePlaceKind(detectKind(form, detected), title);
-  // Free text that is too long for a title is kept whole as the comment.
-  const isLongText = !detected.url && form.text.trim().length > TITLE_MAX_LENGTH;
 
   return {
     ...detected,
@@ -64,7 +62,7 @@ export function resolveForm(form, collections) {
     title,
     fallbackTitle: getFallbackTitle(form),
     ...resolveLocation(kind, form, detected),
-    comment: form.comment ?? (isLongText ? form.text : ''),
+    comment: form.comment ?? findRemark(form.text, detected.kind),
     isPrivate: form.isPrivate ?? isPrivateByDefault(form, collections),
     isTitleCustom: form.title !== null,
     isKindCustom: form.kind !== null,

@@ -13,7 +13,7 @@ const EMPTY_CAPTION = { title: null, address: null, category: null, isRemark: fa
 export const NAME_ADDRESS_SEPARATOR = ' · ';
 
 /** Returns the lines of `text` that have words, without other links. */
-function splitLines(text) {
+export function splitLines(text) {
   return text
     .replace(OTHER_LINK_PATTERN, '')
     .split(/[\r\n]+/)
@@ -22,7 +22,7 @@ function splitLines(text) {
 }
 
 /** Returns whether the link is part of a sentence, such as "You have to see this: <link>". */
-function isLinkInSentence({ textBefore, textAfter }) {
+export function isLinkInSentence({ textBefore, textAfter }) {
   const lineBefore = textBefore.slice(textBefore.lastIndexOf('\n') + 1);
   const lineAfter = textAfter.split('\n')[0].trim();
   return SENTENCE_LEAD_IN_PATTERN.test(lineBefore) || lineAfter !== '';

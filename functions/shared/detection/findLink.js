@@ -12,6 +12,8 @@ const WEB_SCHEME_PATTERN = /https?:\/\//i;
 const URL_END_PATTERN =
   /[\0-\x1f\s<>“”«»…、。，！？；：（）「」『』【】《》\u200b\u2190-\u2bff\ud800-\udfff]/;
 const TRAILING_PUNCTUATION = `.,;:!?*'"’`;
+// These paths end in a name with its punctuation, such as /wiki/Airplane!
+const NAME_PATH_PATTERN = /\/wiki\/|last\.fm\/music\//;
 // Tracker and messaging apps write "?q=38.69, -9.21", where the space would end the URL.
 const SPACED_COORDINATES_PATTERN = /([=@]-?\d{1,2}\.\d+,) (?=-?\d{1,3}\.\d)/;
 // Apps leave the spaces in a query or a label unescaped.
@@ -48,6 +50,8 @@ function findOuterBracketIndex(token) {
 /** Returns the URL at `startIndex`, without the punctuation of the sentence around it. */
 function readUrlText(text, startIndex) {
   const [token] = text.slice(startIndex).split(URL_END_PATTERN, 1);
+  if (NAME_PATH_PATTERN.test(token) && text.split(/[\r\n]/).includes(token)) return token;
+
   let length = findOuterBracketIndex(token);
   while (length > 0 && TRAILING_PUNCTUATION.includes(token[length - 1])) length -= 1;
   return token.slice(0, length);

@@ -33,7 +33,7 @@ const FOOD_WORDS = {
   middleEastern: 'falafel shawarma hummus mezze مطعم مقهى كافيه مخبز رستوران کافه מסעדה מסעדת קפה',
   southAsian: 'dhaba tandoor tandoori biryani dosa masala bhojanalaya ढाबा रेस्टोरेंट भोजनालय कैफे',
   eastAsian: `sushi ramen izakaya udon soba yakitori yakiniku tempura tonkatsu teppanyaki okonomiyaki
-    omakase gyoza dimsum hotpot wok pho bibimbap warung kopi kopitiam`,
+    omakase gyoza dimsum hotpot wok bibimbap warung kopi kopitiam`,
   chains: 'starbucks mcdonalds kfc nandos wagamama chipotle',
 };
 
@@ -66,6 +66,12 @@ const UNSPACED_FOOD_WORDS = `餐厅 餐廳 餐馆 餐館 饭馆 酒家 酒楼 �
   茶馆 茶樓 食堂 レストラン カフェ 喫茶 珈琲 コーヒー 居酒屋 寿司 鮨 ラーメン らーめん うどん 蕎麦 焼肉 焼鳥 焼き鳥
   天ぷら とんかつ 料理 ビストロ ベーカリー 식당 레스토랑 카페 커피 갈비 치킨 국밥 냉면 베이커리 ร้านอาหาร คาเฟ่ กาแฟ`;
 
+/** Without its accents "pho" is also "street" and "city", as in "Thành phố", and a part of Thai names. */
+const PHO_PATTERN = /phở|^pho\b/i;
+
+/** A food word before one of these, as in "Bar Harbor", does not name a place to eat. */
+const LANDMARK_WORDS = new Set(['harbor', 'harbour', 'museum']);
+
 // The apostrophe is listed so that "L'Osteria" has the word "osteria".
 const WORD_SEPARATOR_PATTERN = /[\s!-@[-`{-~«»·–—‘’“”•、。（），]+/;
 
@@ -81,7 +87,11 @@ const foodPhrasePattern = new RegExp(
 /** Returns whether a place's `name` has a whole word for food or drink, ignoring accents. */
 export function hasFoodWord(name) {
   const words = splitWords(name);
-  return words.some((word) => foodWords.has(word)) || foodPhrasePattern.test(words.join(' '));
+  return (
+    words.some((word, index) => foodWords.has(word) && !LANDMARK_WORDS.has(words[index + 1])) ||
+    foodPhrasePattern.test(words.join(' ')) ||
+    PHO_PATTERN.test(name)
+  );
 }
 
 /** Returns 'restaurant' for a place whose `name` has a food word, and otherwise `kind`. */

@@ -21,6 +21,9 @@ const INTERSTITIAL_TITLES = [
   '(?:before you continue|bevor sie zu|avant d.accéder à|antes de ir a).* (?:google|youtube).*',
   '(?:cookie consent|your privacy choices|we value your privacy)',
   '(?:log ?in|sign in)(?: (?:[-–|•]|to|or) .*)?',
+  // What these sites call every page until their script has run.
+  'tiktok - make your day|reddit - (?:dive into anything|the heart of the internet)',
+  'spotify [-–] web player.*|google search',
   'вы не робот\\?|ой!|验证中心|禁止访问',
 ];
 const INTERSTITIAL_TITLE_PATTERN = new RegExp(`^(?:${INTERSTITIAL_TITLES.join('|')})$`, 'i');

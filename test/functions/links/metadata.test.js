@@ -218,6 +218,7 @@ test.each([
   ['a challenge title', '<title>Just a moment...</title>', 200],
   ['a challenge form', '<title>Un instant</title><form id="challenge-form"></form>', 200],
   ['a consent page', '<title>Before you continue to Google</title>', 200],
+  ['a site’s placeholder title', '<title>TikTok - Make Your Day</title>', 200],
   ['status 202', '<title>Checking</title>', 202],
   ['status 403', '<title>Blocked</title>', 403],
 ])('%s gives the kind of the domain and no title', async (_response, body, status) => {

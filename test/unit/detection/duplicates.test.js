@@ -21,6 +21,8 @@ describe('links', () => {
   test.each([
     ['https://example.org/film/heat', 'https://example.org/film/heat/?utm_source=x'],
     ['http://www.example.org/a', 'https://m.EXAMPLE.org/a'],
+    ['https://www.airbnb.com/rooms/12?unique_share_id=a1', 'https://www.airbnb.com/rooms/12'],
+    ['https://music.youtube.com/watch?v=a1&feature=share', 'https://music.youtube.com/watch?v=a1'],
     ['https://en.m.wikipedia.org/wiki/Heat', 'https://en.wikipedia.org/wiki/Heat#Plot'],
     ['https://example.org/?a=1&b=2', 'https://example.org?b=2&fbclid=x&a=1'],
     ['https://example.org/Bot%C3%ADn', 'https://example.org/Botín'],

@@ -33,6 +33,12 @@ describe('the URL', () => {
     ['https://example.org/wiki/Paris–Roubaix', 'https://example.org/wiki/Paris–Roubaix'],
     ['https://example.org/wiki/ハリー・ポッター', 'https://example.org/wiki/ハリー・ポッター'],
     ['https://example.org/L’Atelier/@48.8,2.3', 'https://example.org/L’Atelier/@48.8,2.3'],
+    ['https://example.org/wiki/Airplane!', 'https://example.org/wiki/Airplane!'],
+    [
+      'Monsters\nhttps://example.org/wiki/Monsters,_Inc.',
+      'https://example.org/wiki/Monsters,_Inc.',
+    ],
+    ['Read https://example.org/wiki/Kerosene.', 'https://example.org/wiki/Kerosene'],
     ['HTTPS://example.org/A', 'https://example.org/A'],
     ['www.example.org', 'https://www.example.org'],
     ['try maps.app.goo.gl/abc', 'https://maps.app.goo.gl/abc'],

@@ -151,6 +151,7 @@ const URLS_BY_EXPECTED_KIND = {
     go.2gis.com/abc12
     map.naver.com/p/entry/place/11571707
     place.map.kakao.com/18619553
+    abnb.me/EVmg/kXo2
     surl.amap.com/4mkKGuyJ2bz
     j.map.baidu.com/0f/tbWk`,
   link: `

@@ -40,6 +40,7 @@ export const PLACE_SITES = [
   // Hotels and rentals
   ['Booking.com', 'booking.com', /^\/hotel\/\w\w\/([^/?#.]+)/, /^\/Share-/],
   ['MICHELIN Guide', 'guide.michelin.com', /\/hotels-stays\/[^/]+\/([^/?#]+)-\d/],
+  ['Airbnb', 'abnb.me', /^\/\w/],
   ['Airbnb', 'airbnb.*', /^\/rooms\/(?:plus\/)?\d|^\/l\/\w/, /^\/h\/([^/?#]+)/],
   ['Expedia', 'expedia.*', /-Hotels?-([^/?#.]+)\.h\d+\./, /\.h\d+\.\w/],
   ['Hotels.com', 'hotels.com', /^\/ho\d+(?:\/([^/?#]+))?/],
