@@ -3,7 +3,7 @@ const path = require('node:path');
 const { version } = require('./package.json');
 const { withAndroidShareIntents } = require('./plugins/withAndroidShareIntents');
 const { withAsyncStorageSize } = require('./plugins/withAsyncStorageSize');
-const { withIosSharedLinks } = require('./plugins/withIosSharedLinks');
+const { withIosShareExtension } = require('./plugins/withIosShareExtension');
 
 const DEFAULT_APP_ID = 'app.findling';
 const DARK_BACKGROUND_COLOR = '#14161D';
@@ -127,7 +127,7 @@ module.exports = {
     ],
     withAndroidShareIntents,
     withAsyncStorageSize,
-    withIosSharedLinks,
+    withIosShareExtension,
   ],
   extra: { settings: readEmbeddedSettings() },
 };

@@ -11,6 +11,11 @@ const METHODS = `\
     if (shareIntent.action == Intent.ACTION_SEND && Regex("https?://").containsMatchIn(text)) {
       shareIntent.setType("text/plain")
     }
+    // A browser sends a bare link's title as the subject, which expo-share-intent does not read.
+    val subject = shareIntent.getStringExtra(Intent.EXTRA_SUBJECT) ?: return
+    if (!shareIntent.hasExtra(Intent.EXTRA_TITLE) && text.none { it.isWhitespace() }) {
+      shareIntent.putExtra(Intent.EXTRA_TITLE, subject)
+    }
   }
 
   // Android restores an activity with its first intent, whose share or link was already handled.

@@ -8,7 +8,7 @@ import { ROOT_DIRECTORY, runExpo } from './runExpo.mjs';
 const EXPECTED_CONTENTS = {
   'android/gradle.properties': ['AsyncStorage_db_size_in_MB='],
   'MainActivity.kt': ['prepareLaunchIntent(savedInstanceState)', 'override fun onNewIntent'],
-  'ShareViewController.swift': ['linkAttachments.first'],
+  'ShareViewController.swift': ['linkAttachments.first', 'self.finishedImageCount += 1'],
   'ShareExtensionPreprocessor.js': ['metas.pageUrl'],
   'ShareExtension-Info.plist': [
     'NSExtensionActivationSupportsImageWithMaxCount',
