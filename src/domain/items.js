@@ -4,6 +4,8 @@ import { replacePhoto } from './photos';
 import { AUTOMATIC_EDIT_TIME, createRow, editRow } from './rows';
 import { parseFields } from './validation';
 import { isPlaceKind, ITEM_KINDS } from '../../functions/shared/kinds';
+import { parseMediaUrl } from '../../functions/shared/mediaUrls';
+import { parseSharedText } from '../../functions/shared/parseSharedText';
 import {
   addressSchema,
   commentSchema,
@@ -83,6 +85,13 @@ export function isFoundByOther(item) {
   return item.originUserId !== item.ownerId;
 }
 
+/** Another link drops the old page's image. It moves a place only if it has a position itself. */
+function getReplacedLinkChanges(item, { url, kind = item.kind }) {
+  const imageUrl = parseMediaUrl(item.imageUrl) ? item.imageUrl : null;
+  const { lat, lng, address } = parseSharedText(url);
+  return isPlaceKind(kind) && lat !== null ? { imageUrl, lat, lng, address } : { imageUrl };
+}
+
 /** Applies the user's `changes`. `localImagePath` replaces the photo, or removes it when null. */
 export function editItem(item, { localImagePath, ...fields }) {
   const changes = parseFields(ITEM_SCHEMAS, fields);
@@ -95,7 +104,9 @@ export function editItem(item, { localImagePath, ...fields }) {
   // Only a place shows its pin. On another kind, followers could read one that its owner cannot see.
   if (isChanged('kind') && !isPlaceKind(changes.kind)) Object.assign(changes, NO_PIN);
 
-  const editedItem = editRow(item, changes);
+  const isLinkReplaced = isChanged('url') && item.url && changes.url;
+  const linkChanges = isLinkReplaced ? getReplacedLinkChanges(item, changes) : {};
+  const editedItem = editRow(item, { ...linkChanges, ...changes });
   return localImagePath === undefined
     ? editedItem
     : replacePhoto('items', editedItem, localImagePath);

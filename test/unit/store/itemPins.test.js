@@ -21,6 +21,37 @@ describe('editItem', () => {
   });
 });
 
+describe('replacing a place’s link', () => {
+  function replaceLink(url, fields) {
+    const link = { url: 'https://example.org/old', address: 'Rua Garrett 120' };
+    return editItem(buildItem({ kind: 'place', ...PIN, ...link, ...fields }), { url });
+  }
+
+  test('takes the position of a map link, without the old address', () => {
+    expect(replaceLink('https://maps.google.com/?q=48.8606,2.3376')).toMatchObject({
+      lat: 48.8606,
+      lng: 2.3376,
+      address: null,
+    });
+  });
+
+  test('keeps the pin when the link has no position', () => {
+    expect(replaceLink('https://example.org/new')).toMatchObject(PIN);
+  });
+
+  test('removes the old page’s image', () => {
+    const imageUrl = 'https://example.org/old.jpg';
+
+    expect(replaceLink('https://example.org/new', { imageUrl }).imageUrl).toBeNull();
+  });
+
+  test('keeps the user’s photo', () => {
+    const imageUrl = 'https://example.org/getMedia?id=a';
+
+    expect(replaceLink('https://example.org/new', { imageUrl }).imageUrl).toBe(imageUrl);
+  });
+});
+
 describe('applyLinkMetadata', () => {
   test('does not take a pinned place off the map', () => {
     const place = buildItem({ kind: 'place', ...PIN });
