@@ -5,6 +5,7 @@ import { listUnsyncedRows } from '../store/selectors';
 /** The pending rows in push order, without those deferred for an Undo period or after a refusal. */
 export function createPendingQueue({ database, scheduler }) {
   const deferralsByRowId = new Map();
+  const cancelFunctions = new Set();
   const listeners = new Set();
 
   function notifyListeners() {
@@ -18,7 +19,8 @@ export function createPendingQueue({ database, scheduler }) {
   /** Keeps the rows out of the queue for `delayMs`. Deferrals of one row may overlap. */
   function deferRows(rowIds, delayMs) {
     for (const rowId of rowIds) deferralsByRowId.set(rowId, (deferralsByRowId.get(rowId) ?? 0) + 1);
-    scheduler.scheduleCall(() => {
+    const cancelCall = scheduler.scheduleCall(() => {
+      cancelFunctions.delete(cancelCall);
       for (const rowId of rowIds) {
         const deferralCount = deferralsByRowId.get(rowId) - 1;
         if (deferralCount > 0) deferralsByRowId.set(rowId, deferralCount);
@@ -26,6 +28,14 @@ export function createPendingQueue({ database, scheduler }) {
       }
       notifyListeners();
     }, delayMs);
+    cancelFunctions.add(cancelCall);
+  }
+
+  function endDeferrals() {
+    for (const cancelCall of cancelFunctions) cancelCall();
+    cancelFunctions.clear();
+    deferralsByRowId.clear();
+    notifyListeners();
   }
 
   function listTableEntries(tableName, { isEligible, maxCount }) {
@@ -61,6 +71,7 @@ export function createPendingQueue({ database, scheduler }) {
 
   return {
     deferRows,
+    endDeferrals,
     isRowDeferred,
     listEntries,
     recordFailure,

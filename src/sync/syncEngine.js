@@ -47,7 +47,9 @@ export function createSyncEngine(accountContext) {
 
   function handleAppState(isActive) {
     updateListeners();
+    // Timers stop in the background, so an Undo period would not end and its deletion not be pushed.
     if (isActive) syncNow();
+    else pendingQueue.endDeferrals();
   }
 
   /** Resolves once the phone has reported its connectivity, and Auth its user. */

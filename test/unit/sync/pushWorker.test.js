@@ -239,6 +239,17 @@ describe('a deletion', () => {
     expect(phone.server.listRows('items')).toMatchObject([{ deletedAt: null }]);
   });
 
+  test('is pushed at once when the user leaves the app', async () => {
+    const phone = await createMemoryPhone();
+    const item = await saveSyncedItem(phone, FILM);
+    await deleteItems(phone.account, [item.id]);
+
+    phone.device.appState.setActive(false);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(phone.server.listRows('items')).toMatchObject([{ deletedAt: expect.any(Number) }]);
+  });
+
   test('has its whole Undo period after a slow write', async () => {
     const phone = await createMemoryPhone();
     const item = await saveSyncedItem(phone, FILM);
