@@ -13,7 +13,10 @@ function shouldLoadRequest({ url, isTopFrame }) {
   return isWebUrl(url) || (isTopFrame === false && url.startsWith('about:'));
 }
 
-/** Shows an untrusted http(s) page. The page gets no message channel and no file access. */
+/**
+ * Shows an untrusted http(s) page. The page gets no message channel and no file access, and leaves
+ * no cookies for the phone's next account.
+ */
 export function WebPage({ url, onStateChange, onProgress, onError, ref }) {
   const webViewRef = useRef(null);
   const isUrlAllowed = isWebUrl(url);
@@ -47,6 +50,7 @@ export function WebPage({ url, onStateChange, onProgress, onError, ref }) {
       source={{ uri: url }}
       originWhitelist={ALL_ORIGINS}
       allowFileAccess={false}
+      incognito
       allowsBackForwardNavigationGestures
       allowsFullscreenVideo
       allowsInlineMediaPlayback

@@ -1,8 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import memoizeOne from 'memoize-one';
 
 import { deleteIfExists } from './fileSystem';
+
+/** The picker's copy may hold private data that is not imported, so it does not stay in the cache. */
+function readAndDeleteFile(file) {
+  return file.bytes().finally(() => deleteIfExists(file));
+}
 
 async function pickFile() {
   // No type filter: file providers report CSV and JSON under inconsistent MIME types.
@@ -10,7 +16,11 @@ async function pickFile() {
   if (result.canceled) return null;
   const [{ name, uri }] = result.assets;
   const file = new File(uri);
-  return { fileName: name, sizeBytes: file.size, readBytes: () => file.bytes() };
+  return {
+    fileName: name,
+    sizeBytes: file.size,
+    readBytes: memoizeOne(() => readAndDeleteFile(file)),
+  };
 }
 
 function getExportDirectory() {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import * as ImagePicker from 'expo-image-picker';
 
 import { encodeJpeg } from './encodeJpeg';
@@ -61,6 +62,11 @@ async function storeBytes(jpegBytes) {
   return path;
 }
 
+async function deleteAllPhotos() {
+  deleteIfExists(getPhotoDirectory());
+  await Image.clearDiskCache();
+}
+
 export const photos = {
   pickFromLibrary,
   requestCameraPermission,
@@ -72,5 +78,5 @@ export const photos = {
   readBase64: async (uri) => new File(uri).base64(),
   readBytes: async (path) => getPhotoFile(path).bytes(),
   deletePhoto: async (path) => deleteIfExists(getPhotoFile(path)),
-  deleteAllPhotos: async () => deleteIfExists(getPhotoDirectory()),
+  deleteAllPhotos,
 };

@@ -36,6 +36,10 @@ test('gives the page no message channel', () => {
   expect(renderWebPage().webViewProps.onMessage).toBeUndefined();
 });
 
+test('keeps no cookies', () => {
+  expect(renderWebPage().webViewProps.incognito).toBe(true);
+});
+
 test('reports an error instead of loading a first URL that is not http(s)', () => {
   const { onError } = renderWebPage('file:///documents/photo.jpg');
 

@@ -15,10 +15,31 @@ async function exportChunks(chunks) {
   return new File(sharedUri);
 }
 
-test('measures a picked file whose provider reports no size', async () => {
+function mockPickedFile() {
   const cachedFile = new File(Paths.cache, 'picked');
   cachedFile.write('Title');
   getDocumentAsync.mockResolvedValue({ assets: [{ name: 'watchlist.csv', uri: cachedFile.uri }] });
+  return cachedFile;
+}
+
+test('deletes the picker’s copy once it is read', async () => {
+  const cachedFile = mockPickedFile();
+
+  await (await files.pickFile()).readBytes();
+
+  expect(cachedFile.exists).toBe(false);
+});
+
+test('reads a picked file a second time', async () => {
+  mockPickedFile();
+  const { readBytes } = await files.pickFile();
+  await readBytes();
+
+  expect(await readBytes()).toHaveLength(5);
+});
+
+test('measures a picked file whose provider reports no size', async () => {
+  mockPickedFile();
 
   expect(await files.pickFile()).toMatchObject({ fileName: 'watchlist.csv', sizeBytes: 5 });
 });

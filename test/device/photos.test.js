@@ -1,10 +1,12 @@
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { photos } from '../../src/device/photos';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -102,6 +104,14 @@ describe('deletion', () => {
     await photos.deleteAllPhotos();
 
     expect(new File(photos.getUri(path)).exists).toBe(false);
+  });
+
+  test('clears the cache of downloaded photos too', async () => {
+    Image.clearDiskCache.mockClear();
+
+    await photos.deleteAllPhotos();
+
+    expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
   });
 
   test('stores photos again after all were deleted', async () => {
