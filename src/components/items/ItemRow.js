@@ -40,6 +40,7 @@ export const ItemRow = memo(function ItemRow({ item, isSelected, ...mediaRowProp
       thumbnail={thumbnail}
       title={item.title}
       meta={renderMeta(item, creditName)}
+      shouldWrapMeta={isFoundByOther(item)}
       comment={item.comment}
       isSelected={isSelected}
       trailing={isSelected === undefined && <ItemStatus item={item} />}

@@ -18,6 +18,7 @@ export function MediaRow({
   leading,
   title,
   meta,
+  shouldWrapMeta = false,
   comment,
   trailing,
   onPress,
@@ -47,7 +48,7 @@ export function MediaRow({
           {title}
         </AppText>
         {Boolean(meta) && (
-          <AppText variant="label" numberOfLines={lineCount}>
+          <AppText variant="label" numberOfLines={shouldWrapMeta ? undefined : lineCount}>
             {meta}
           </AppText>
         )}

@@ -58,7 +58,7 @@ export function ItemTile({ item, isSelected, ...touchableProps }) {
         )}
       </Touchable>
       <View style={styles.metaRow}>
-        <AppText variant="label" numberOfLines={1} style={styles.meta}>
+        <AppText variant="label" style={styles.meta}>
           {KIND_LABELS[item.kind]} ·{' '}
           {isFoundByOther(item) ? <CreditHandle item={item} /> : formatRelativeDay(item.createdAt)}
         </AppText>

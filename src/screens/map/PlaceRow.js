@@ -15,5 +15,5 @@ export function PlaceRow({ place, detail = KIND_LABELS[place.kind], ...rowProps 
     </>
   );
 
-  return <ItemRow item={place} meta={meta} comment={null} {...rowProps} />;
+  return <ItemRow item={place} meta={meta} shouldWrapMeta comment={null} {...rowProps} />;
 }

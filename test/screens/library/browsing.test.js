@@ -18,6 +18,14 @@ describe('Library', () => {
     expect(app.queryByText('Botín')).toBeNull();
   });
 
+  test('does not truncate the credit of a re-save', async () => {
+    const { app } = await openLibrary([{ ...BOOK, originItemId: 'source', originUserId: null }]);
+
+    const creditLine = await app.findByText('Book · first found by a former member');
+
+    expect(creditLine).not.toHaveProp('numberOfLines');
+  });
+
   test('offers an import when it is empty', async () => {
     const { app } = await openLibrary([]);
 
