@@ -8,6 +8,10 @@ import { useStyles } from '../../theme/useStyles';
 import { AppText } from '../text/AppText';
 
 const WORLD_TILES_ATTRIBUTION = 'Natural Earth · GeoNames';
+const TEXT_HEIGHT = 15;
+const SCALE_BAR_HEIGHT = 5;
+
+export const LEGEND_HEIGHT = TEXT_HEIGHT + SCALE_BAR_HEIGHT;
 
 /** The scale bar, and the attribution of the tiles that are on screen. */
 export function MapLegend({ camera, viewport, style }) {
@@ -56,7 +60,7 @@ function createStyles({ colors, radii, sizes, spacing }) {
       borderColor: colors.textSecondary,
       borderTopWidth: 0,
       borderWidth: sizes.hairline,
-      height: 5,
+      height: SCALE_BAR_HEIGHT,
     },
     attribution: {
       backgroundColor: colors.background,
@@ -65,6 +69,6 @@ function createStyles({ colors, radii, sizes, spacing }) {
       opacity: 0.85,
       paddingHorizontal: 6,
     },
-    text: { fontSize: 10, lineHeight: 15 },
+    text: { fontSize: 10, lineHeight: TEXT_HEIGHT },
   };
 }

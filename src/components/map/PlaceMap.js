@@ -16,6 +16,7 @@ export function PlaceMap({
   pinnedPlaces,
   position,
   selectedId,
+  controlFrames,
   onPlacesPress,
   ...mapViewProps
 }) {
@@ -23,8 +24,8 @@ export function PlaceMap({
   const themeName = useTheme().name;
   const tileLayers = useTileLayers({ themeName, camera, viewport });
   const { overlays, getMarkerPlaces } = useMemo(
-    () => buildOverlays({ pinnedPlaces, camera, viewport, position, selectedId }),
-    [camera, pinnedPlaces, position, selectedId, viewport],
+    () => buildOverlays({ pinnedPlaces, camera, viewport, position, selectedId, controlFrames }),
+    [camera, controlFrames, pinnedPlaces, position, selectedId, viewport],
   );
 
   return (

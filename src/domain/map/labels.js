@@ -11,12 +11,14 @@ const FIRST_WIDE_CODE_POINT = 0x2e80;
 const MAX_LABEL_CANDIDATES = 40;
 
 /**
- * Gives each label the first position where it overlaps no marker, position dot or earlier label:
- * a `labelSide` for a pin and a `labelPoint` for a ring. A label with no such position becomes null.
+ * Gives each label the first position where it overlaps no marker, control, position dot or earlier
+ * label: a `labelSide` for a pin and a `labelPoint` for a ring. A label with no such position becomes
+ * null.
  */
-export function layOutLabels({ markers, rings, position, camera, viewport }) {
+export function layOutLabels({ markers, rings, position, camera, viewport, controlFrames }) {
   const markerBoxes = new Map(markers.map((marker) => [marker, createMarkerBox(marker, camera)]));
-  const occupiedBoxes = [...markerBoxes.values()];
+  const controlBoxes = controlFrames.map((frame) => createControlBox(frame, viewport));
+  const occupiedBoxes = [...controlBoxes, ...markerBoxes.values()];
   if (position) occupiedBoxes.push(createBox(position, camera, MARKER_LAYOUT.positionDotSize));
 
   function reserveBox(box) {
@@ -68,6 +70,12 @@ function listLabelCandidates(markerBoxes) {
 /** A box is { x, y, width, height }, where x and y are its centre. */
 function createBox(point, camera, width, height = width) {
   const { x, y } = getScreenOffset(point, camera);
+  return { x, y, width, height };
+}
+
+function createControlBox({ left, top, width, height }, viewport) {
+  const x = left + (width - viewport.width) / 2;
+  const y = top + (height - viewport.height) / 2;
   return { x, y, width, height };
 }
 

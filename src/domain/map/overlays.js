@@ -4,9 +4,16 @@ import { getWalkingRings } from './rings';
 
 /**
  * Works out everything that a renderer draws over the tiles for one camera: `overlays` is
- * { markers, rings, position }.
+ * { markers, rings, position }. Labels avoid `controlFrames`, a list of { left, top, width, height }.
  */
-export function buildOverlays({ pinnedPlaces, camera, viewport, selectedId, position = null }) {
+export function buildOverlays({
+  pinnedPlaces,
+  camera,
+  viewport,
+  selectedId,
+  position = null,
+  controlFrames = [],
+}) {
   const { markers, getMarkerPlaces } = clusterPlaces({
     pinnedPlaces,
     camera,
@@ -14,6 +21,9 @@ export function buildOverlays({ pinnedPlaces, camera, viewport, selectedId, posi
     selectedId,
   });
   const rings = position ? getWalkingRings(position, camera.zoom) : [];
-  const overlays = { ...layOutLabels({ markers, rings, position, camera, viewport }), position };
+  const overlays = {
+    ...layOutLabels({ markers, rings, position, camera, viewport, controlFrames }),
+    position,
+  };
   return { overlays, getMarkerPlaces };
 }

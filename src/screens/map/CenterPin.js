@@ -7,6 +7,11 @@ import { useStyles } from '../../theme/useStyles';
 
 const STEM_HEIGHT = 20;
 
+export const CENTER_PIN_SIZE = {
+  width: MARKER_LAYOUT.selectedPinSize,
+  height: MARKER_LAYOUT.selectedPinSize + STEM_HEIGHT,
+};
+
 /** A pin whose foot is the exact centre of its parent. Touches pass through it. */
 export function CenterPin({ kind }) {
   const styles = useStyles(createStyles);

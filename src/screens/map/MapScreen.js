@@ -31,18 +31,18 @@ export function MapScreen() {
   const { cameraTarget, selectedIds } = state;
   const places = useMapPlaces(state);
   const { pinnedPlaces } = places;
-  const { viewport, ...layout } = useMapLayout();
+  const selectedPlaces = useMemo(() => {
+    const selectedIdSet = new Set(selectedIds);
+    return pinnedPlaces.filter(({ id }) => selectedIdSet.has(id));
+  }, [pinnedPlaces, selectedIds]);
+  const hasSelection = selectedPlaces.length > 0;
+  const { viewport, ...layout } = useMapLayout({ hasPinCard: hasSelection });
 
   const requestedCamera = useMemo(
     () => resolveCameraTarget(cameraTarget, { position, pinnedPlaces, viewport }),
     [cameraTarget, pinnedPlaces, position, viewport],
   );
   const { mapRef, camera, handleCameraChange } = useMapCamera(requestedCamera);
-  const selectedPlaces = useMemo(() => {
-    const selectedIdSet = new Set(selectedIds);
-    return pinnedPlaces.filter(({ id }) => selectedIdSet.has(id));
-  }, [pinnedPlaces, selectedIds]);
-  const hasSelection = selectedPlaces.length > 0;
 
   function holdCamera(heldCamera) {
     updateState({ cameraTarget: { type: 'camera', camera: heldCamera } });
@@ -88,6 +88,7 @@ export function MapScreen() {
           pinnedPlaces={pinnedPlaces}
           position={position}
           selectedId={selectedPlaces.length === 1 ? selectedPlaces[0].id : undefined}
+          controlFrames={layout.controlFrames}
           onCameraChange={handleCameraChange}
           onPlacesPress={handlePlacesPress}
           onPress={clearSelection}
@@ -116,7 +117,12 @@ export function MapScreen() {
         )}
         <MapLegend camera={camera} viewport={viewport} />
         {hasSelection && (
-          <PinCard places={selectedPlaces} position={position} onClose={clearSelection} />
+          <PinCard
+            places={selectedPlaces}
+            position={position}
+            onClose={clearSelection}
+            onLayout={layout.handlePinCardLayout}
+          />
         )}
       </Animated.View>
       {status !== 'checking' && !layout.isHidden && (
@@ -128,6 +134,7 @@ export function MapScreen() {
           camera={camera}
           viewport={viewport}
           animatedPosition={layout.sheetPosition}
+          onCollapsedChange={layout.setIsSheetCollapsed}
         />
       )}
     </Screen>

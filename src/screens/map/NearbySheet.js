@@ -13,6 +13,7 @@ import { useBackHandler } from '../../hooks/useBackHandler';
 import { useDevice } from '../../hooks/useRuntime';
 import { SIZES, SPACING } from '../../theme/metrics';
 
+const COLLAPSED_INDEX = 0;
 const PEEK_INDEX = 1;
 const EXPANDED_INDEX = 2;
 
@@ -25,6 +26,7 @@ export function NearbySheet({
   camera,
   viewport,
   animatedPosition,
+  onCollapsedChange,
 }) {
   const isMetric = useDevice().system.usesMetricUnits();
   const sheetRef = useRef(null);
@@ -45,6 +47,11 @@ export function NearbySheet({
     [camera, position, viewport],
   );
   const entries = useMemo(() => sortByDistance(pinnedPlaces, origin), [origin, pinnedPlaces]);
+
+  function handleIndexChange(index) {
+    setSheetIndex(index);
+    onCollapsedChange(index === COLLAPSED_INDEX);
+  }
 
   function toggleSheet() {
     sheetRef.current.snapToIndex(sheetIndex === PEEK_INDEX ? EXPANDED_INDEX : PEEK_INDEX);
@@ -72,7 +79,7 @@ export function NearbySheet({
         snapPoints={snapPoints}
         animatedPosition={animatedPosition}
         animateOnMount={false}
-        onChange={setSheetIndex}
+        onChange={handleIndexChange}
         handleComponent={NearbySheetHandle}
       >
         <View style={styles.content}>

@@ -23,7 +23,7 @@ export function getViewportAboveCard(viewport, places) {
 }
 
 /** The pressed pin's place, or all the places that share its spot. */
-export function PinCard({ places, position, onClose }) {
+export function PinCard({ places, position, onClose, onLayout }) {
   const styles = useStyles(createStyles);
   const isMetric = useDevice().system.usesMetricUnits();
   const [place] = places;
@@ -35,7 +35,7 @@ export function PinCard({ places, position, onClose }) {
   useAnnouncement(title);
 
   return (
-    <Card isPadded={false} label="Selected pin" style={styles.card}>
+    <Card isPadded={false} label="Selected pin" onLayout={onLayout} style={styles.card}>
       {isSingle ? (
         <PlaceRow
           place={place}

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { CenterPin } from './CenterPin';
+import { listPinEditorFrames } from './controlFrames';
 import { CoordinatesField } from './CoordinatesField';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
@@ -59,6 +60,7 @@ function PinEditor({ item, position, onLocated }) {
   );
 
   const [viewport, handleLayout] = useViewport(useWindowDimensions());
+  const controlFrames = useMemo(() => listPinEditorFrames(viewport), [viewport]);
   const [initialCamera] = useState(() =>
     chooseCamera({ position: hasPin(item) ? item : position, pinnedPlaces: otherPlaces, viewport }),
   );
@@ -105,6 +107,7 @@ function PinEditor({ item, position, onLocated }) {
           viewport={viewport}
           pinnedPlaces={otherPlaces}
           position={position}
+          controlFrames={controlFrames}
           onCameraChange={handleCameraChange}
           onTouchStart={Keyboard.dismiss}
         />

@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { listMapTabFrames } from './controlFrames';
+import { HANDLE_HEIGHT } from './NearbySheetHandle';
 import { useViewport } from '../../components/map/useViewport';
 import { useLayoutHeight } from '../../hooks/useLayoutHeight';
 import { SIZES, SPACING } from '../../theme/metrics';
@@ -12,7 +14,7 @@ const MAX_PEEK_HEIGHT = 292;
 const MAX_PEEK_FRACTION = 0.42;
 
 /** Measures the Map tab. The viewport's insets are the top controls and the resting sheet. */
-export function useMapLayout() {
+export function useMapLayout({ hasPinCard }) {
   const { width, height } = useWindowDimensions();
   const safeArea = useSafeAreaInsets();
   const [controlsHeight, handleControlsLayout] = useLayoutHeight();
@@ -40,13 +42,25 @@ export function useMapLayout() {
     transform: [{ translateY: Math.max(0, sheetPosition.get() - peekPosition) }],
   }));
 
+  const [isSheetCollapsed, setIsSheetCollapsed] = useState(false);
+  const [pinCardHeight, handlePinCardLayout] = useLayoutHeight();
+  const sheetHeight = isSheetCollapsed ? HANDLE_HEIGHT : peekHeight;
+  const cardHeight = hasPinCard ? pinCardHeight + SPACING.sm : 0;
+  const controlFrames = useMemo(
+    () => listMapTabFrames({ viewport, sheetHeight, cardHeight }),
+    [cardHeight, sheetHeight, viewport],
+  );
+
   return {
     viewport,
+    controlFrames,
     isHidden,
     sheetPosition,
     controlsStyle: { paddingTop },
     aboveSheetStyle: [{ bottom: peekHeight }, followSheetStyle],
     handleLayout,
     handleControlsLayout,
+    handlePinCardLayout,
+    setIsSheetCollapsed,
   };
 }

@@ -56,6 +56,28 @@ describe('the label of a pin', () => {
     expect(markers[0].labelSide).toBe('left');
   });
 
+  test('moves aside when a control is below', () => {
+    const { markers } = getOverlays({
+      pinnedPlaces: [buildPlace('Garden', LISBON)],
+      controlFrames: [
+        { left: VIEWPORT.width / 2, top: VIEWPORT.height / 2 + 25, width: 44, height: 44 },
+      ],
+    });
+
+    expect(markers[0].labelSide).toBe('right');
+  });
+
+  test('is hidden when a control covers every side', () => {
+    const { markers } = getOverlays({
+      pinnedPlaces: [buildPlace('Garden', LISBON)],
+      controlFrames: [
+        { left: 0, top: VIEWPORT.height / 2 - 25, width: VIEWPORT.width, height: 50 },
+      ],
+    });
+
+    expect(markers[0].label).toBeNull();
+  });
+
   test('avoids the position dot', () => {
     const { markers } = getOverlays({
       pinnedPlaces: [buildPlace('Garden', LISBON)],
