@@ -31,9 +31,12 @@ export const TYPOGRAPHY = {
   code: { fontFamily: mono, fontSize: 26, lineHeight: 32 },
 };
 
-const MAX_FONT_SCALE = 2;
+/** The largest text size of iOS below its accessibility sizes. */
+export const FIXED_AREA_MAX_FONT_SCALE = 1.35;
 
 /** Text that is already large scales less, as it does in the system's own text styles. */
 export function getMaxFontScale(variant) {
-  return TYPOGRAPHY[variant].fontSize >= TYPOGRAPHY.section.fontSize ? 1.5 : MAX_FONT_SCALE;
+  const { fontSize } = TYPOGRAPHY[variant];
+  if (fontSize >= TYPOGRAPHY.subheadline.fontSize) return 1.3;
+  return fontSize >= TYPOGRAPHY.section.fontSize ? 1.5 : 2;
 }

@@ -4,38 +4,41 @@ import { TabList } from './TabList';
 import { Touchable } from './Touchable';
 import { useStyles } from '../../theme/useStyles';
 import { AppText } from '../text/AppText';
+import { FontScaleLimit } from '../text/FontScaleLimit';
 
 /** Switches between views. `options` is a list of `{ value, label }`. */
 export function SegmentedControl({ options, value, onChange, style }) {
   const styles = useStyles(createStyles);
 
   return (
-    <TabList style={[styles.track, style]}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            label={option.label}
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText
-                variant="label"
-                tone={isSelected ? 'inverse' : 'muted'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
-    </TabList>
+    <FontScaleLimit>
+      <TabList style={[styles.track, style]}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              label={option.label}
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.target}
+            >
+              <View style={[styles.segment, isSelected && styles.selected]}>
+                <AppText
+                  variant="label"
+                  tone={isSelected ? 'inverse' : 'muted'}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                >
+                  {option.label}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </TabList>
+    </FontScaleLimit>
   );
 }
 

@@ -3,8 +3,8 @@ import { Platform, TextInput } from 'react-native';
 
 import { InputFocusContext } from './InputFocusContext';
 import { useTheme } from '../../theme/ThemeProvider';
-import { getMaxFontScale } from '../../theme/typography';
 import { useStyles } from '../../theme/useStyles';
+import { useMaxFontScale } from '../text/FontScaleLimit';
 
 /** A themed input without a frame. `label` is its accessibility label. */
 export function AppTextInput({
@@ -19,6 +19,7 @@ export function AppTextInput({
 }) {
   const { colors, name: themeName, typography } = useTheme();
   const styles = useStyles(createStyles);
+  const maxFontScale = useMaxFontScale(variant);
   const reportFocus = useContext(InputFocusContext);
   const [bufferedValue, setBufferedValue] = useBufferedValue(value);
   const isBuffered = reportFocus !== null && value !== undefined;
@@ -48,7 +49,7 @@ export function AppTextInput({
       selectionColor={Platform.OS === 'android' ? colors.textSelection : colors.accent}
       placeholderTextColor={colors.textMuted}
       keyboardAppearance={themeName}
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxFontScale}
       style={[styles.input, font, multiline && [styles.multiline, { lineHeight }], style]}
       {...inputProps}
     />

@@ -2,25 +2,28 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../theme/metrics';
 import { AppText } from '../text/AppText';
+import { FontScaleLimit } from '../text/FontScaleLimit';
 import { Headline } from '../text/Headline';
 
 /** The top of a tab: `label` above the headline. `trailing` wraps below when it does not fit. */
 export function TabHeader({ label, labelTrailing, title, accent, trailing }) {
   return (
-    <View style={styles.header}>
-      <View style={styles.labelRow}>
-        <AppText variant="label" style={styles.label}>
-          {label}
-        </AppText>
-        {labelTrailing}
+    <FontScaleLimit>
+      <View style={styles.header}>
+        <View style={styles.labelRow}>
+          <AppText variant="label" style={styles.label}>
+            {label}
+          </AppText>
+          {labelTrailing}
+        </View>
+        <View style={styles.titleRow}>
+          <Headline accent={accent} style={styles.title}>
+            {title}
+          </Headline>
+          {trailing && <View style={styles.trailing}>{trailing}</View>}
+        </View>
       </View>
-      <View style={styles.titleRow}>
-        <Headline accent={accent} style={styles.title}>
-          {title}
-        </Headline>
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
-      </View>
-    </View>
+    </FontScaleLimit>
   );
 }
 

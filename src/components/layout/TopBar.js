@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../../hooks/useGoBack';
 import { SIZES, SPACING } from '../../theme/metrics';
 import { IconButton } from '../controls/IconButton';
+import { FontScaleLimit } from '../text/FontScaleLimit';
 import { Headline } from '../text/Headline';
 
 const LEADING_BUTTONS = {
@@ -25,26 +26,28 @@ export function TopBar({
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.bar, isOverImage && [styles.floating, { top: insets.top }], style]}>
-      <View style={styles.side}>
-        {leading !== 'none' && (
-          <IconButton
-            {...LEADING_BUTTONS[leading]}
-            variant={isOverImage ? 'overImage' : 'outline'}
-            onPress={onLeadingPress ?? goBack}
-          />
-        )}
+    <FontScaleLimit>
+      <View style={[styles.bar, isOverImage && [styles.floating, { top: insets.top }], style]}>
+        <View style={styles.side}>
+          {leading !== 'none' && (
+            <IconButton
+              {...LEADING_BUTTONS[leading]}
+              variant={isOverImage ? 'overImage' : 'outline'}
+              onPress={onLeadingPress ?? goBack}
+            />
+          )}
+        </View>
+        <View style={styles.center}>
+          {children ??
+            (Boolean(title) && (
+              <Headline variant="title" numberOfLines={1} isCentered>
+                {title}
+              </Headline>
+            ))}
+        </View>
+        <View style={styles.side}>{trailing}</View>
       </View>
-      <View style={styles.center}>
-        {children ??
-          (Boolean(title) && (
-            <Headline variant="title" numberOfLines={1} isCentered>
-              {title}
-            </Headline>
-          ))}
-      </View>
-      <View style={styles.side}>{trailing}</View>
-    </View>
+    </FontScaleLimit>
   );
 }
 

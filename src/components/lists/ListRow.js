@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RowPaddingContext } from './ListGroup';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SPACING } from '../../theme/metrics';
 import { SelectionMark } from '../controls/SelectionMark';
 import { Touchable } from '../controls/Touchable';
@@ -29,6 +30,7 @@ export function ListRow({
   const paddingHorizontal = useContext(RowPaddingContext);
   const rowStyle = [styles.row, { paddingHorizontal }, style];
   const isSelectable = isSelected !== undefined;
+  const isLargeText = useIsLargeText();
 
   const content = (
     <>
@@ -43,8 +45,13 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {value != null && isLargeText && (
+          <AppText variant="caption" tone="secondary">
+            {value}
+          </AppText>
+        )}
       </View>
-      {value != null && (
+      {value != null && !isLargeText && (
         <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.value}>
           {value}
         </AppText>

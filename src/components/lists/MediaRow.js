@@ -10,7 +10,7 @@ import { joinTextContent } from '../text/joinTextContent';
 
 /**
  * An item or a person in a list. `trailing` is outside the pressable area, so it may hold buttons.
- * A boolean `isSelected` makes the row a checkbox.
+ * With `isTrailingWide`, large text moves it below. A boolean `isSelected` makes the row a checkbox.
  */
 export function MediaRow({
   thumbnail,
@@ -20,7 +20,9 @@ export function MediaRow({
   meta,
   shouldWrapMeta = false,
   comment,
+  maxLineCount = 3,
   trailing,
+  isTrailingWide = false,
   onPress,
   isSelected,
   hasDivider = true,
@@ -29,8 +31,11 @@ export function MediaRow({
   ...touchableProps
 }) {
   const styles = useStyles(createStyles);
-  const lineCount = useIsLargeText() ? 3 : 1;
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? maxLineCount : 1;
+  const isStacked = isLargeText && isTrailingWide;
   const isSelectable = isSelected !== undefined;
+  const contentStyle = [styles.content, isStacked ? styles.stackedContent : styles.inlineContent];
 
   const content = (
     <>
@@ -63,7 +68,7 @@ export function MediaRow({
   );
 
   return (
-    <View style={[styles.row, hasDivider && styles.divided, style]}>
+    <View style={[isStacked ? styles.stackedRow : styles.row, hasDivider && styles.divided, style]}>
       {onPress ? (
         <Touchable
           label={label}
@@ -71,13 +76,13 @@ export function MediaRow({
           aria-checked={isSelected}
           accessibilityHint={joinTextContent([meta, comment])}
           onPress={onPress}
-          style={styles.content}
+          style={contentStyle}
           {...touchableProps}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {trailing}
     </View>
@@ -87,14 +92,16 @@ export function MediaRow({
 function createStyles({ colors, sizes, spacing }) {
   return {
     row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
+    stackedRow: { alignItems: 'flex-end', paddingBottom: spacing.md },
     divided: { borderBottomColor: colors.border, borderBottomWidth: sizes.hairline },
     content: {
       alignItems: 'center',
-      flex: 1,
       flexDirection: 'row',
       gap: 14,
       paddingVertical: spacing.md,
     },
+    inlineContent: { flex: 1 },
+    stackedContent: { alignSelf: 'stretch', paddingBottom: spacing.xs },
     texts: { flex: 1, gap: spacing.xs },
   };
 }

@@ -12,6 +12,7 @@ import { Touchable } from '../controls/Touchable';
 import { Icon } from '../graphics/Icon';
 import { SuccessStamp } from '../graphics/SuccessStamp';
 import { AppText } from '../text/AppText';
+import { FontScaleLimit } from '../text/FontScaleLimit';
 
 const SHORT_TIMEOUT_MS = 3500;
 const LONG_TIMEOUT_MS = 6000;
@@ -38,20 +39,22 @@ export function Toast({ message, variant = 'info', action, onHide }) {
 
   return (
     <View style={[styles.container, { bottom }]}>
-      <Animated.View role="status" entering={ENTERING} exiting={EXITING} style={styles.toast}>
-        {variant === 'success' && <SuccessStamp />}
-        {variant === 'error' && <Icon name="alert-circle" size={22} tone="accentInverse" />}
-        <AppText tone="inverse" weight="medium" numberOfLines={5} style={styles.message}>
-          {message}
-        </AppText>
-        {action && (
-          <Touchable label={action.label} onPress={runAction} style={styles.action}>
-            <AppText tone="accentInverse" weight="bold" isCentered>
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
-      </Animated.View>
+      <FontScaleLimit>
+        <Animated.View role="status" entering={ENTERING} exiting={EXITING} style={styles.toast}>
+          {variant === 'success' && <SuccessStamp />}
+          {variant === 'error' && <Icon name="alert-circle" size={22} tone="accentInverse" />}
+          <AppText tone="inverse" weight="medium" numberOfLines={5} style={styles.message}>
+            {message}
+          </AppText>
+          {action && (
+            <Touchable label={action.label} onPress={runAction} style={styles.action}>
+              <AppText tone="accentInverse" weight="bold" isCentered>
+                {action.label}
+              </AppText>
+            </Touchable>
+          )}
+        </Animated.View>
+      </FontScaleLimit>
     </View>
   );
 }

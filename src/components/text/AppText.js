@@ -1,8 +1,8 @@
 import { StyleSheet, Text } from 'react-native';
 
+import { useMaxFontScale } from './FontScaleLimit';
 import { TONE_TOKENS } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
-import { getMaxFontScale } from '../../theme/typography';
 
 /** All text in the app. `variant` is a key of TYPOGRAPHY and `tone` a key of TONE_TOKENS. */
 export function AppText({
@@ -14,10 +14,11 @@ export function AppText({
   ...textProps
 }) {
   const { colors, fonts, typography } = useTheme();
+  const maxFontScale = useMaxFontScale(variant);
 
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: colors[TONE_TOKENS[tone]] },

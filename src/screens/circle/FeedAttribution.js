@@ -7,12 +7,14 @@ import { AppText } from '../../components/text/AppText';
 import { Handle } from '../../components/text/Handle';
 import { formatShortTime } from '../../domain/timeLabels';
 import { useRow } from '../../hooks/useAccount';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SPACING } from '../../theme/metrics';
 
 /** "@noor saved a book · 12 min". It opens the profile, unless `onPress` gives the text a target. */
 export function FeedAttribution({ row, nowMs, description, onPress, trailing }) {
   const navigation = useNavigation();
   const actor = useRow('people', row.actorId);
+  const lineCount = useIsLargeText() ? 4 : 2;
 
   function openProfile() {
     navigation.navigate('PersonProfile', { userId: row.actorId });
@@ -33,7 +35,7 @@ export function FeedAttribution({ row, nowMs, description, onPress, trailing }) 
         onPress={onPress ?? openProfile}
         style={styles.description}
       >
-        <AppText variant="caption" tone="secondary" numberOfLines={2}>
+        <AppText variant="caption" tone="secondary" numberOfLines={lineCount}>
           <Handle handle={actor.handle} tone="primary" weight="semibold" /> {description}
         </AppText>
       </Touchable>

@@ -114,6 +114,6 @@ function createStyles({ colors, radii, spacing }) {
       marginTop: spacing.sm,
       minHeight: 17,
     },
-    meta: { flex: 1 },
+    meta: { flex: 1, minWidth: 0 },
   };
 }

@@ -5,6 +5,7 @@ import { Chip } from '../../components/controls/Chip';
 import { ChipRow } from '../../components/controls/ChipRow';
 import { IconButton } from '../../components/controls/IconButton';
 import { SearchField } from '../../components/forms/SearchField';
+import { FontScaleLimit } from '../../components/text/FontScaleLimit';
 import { DONE_LABELS } from '../../domain/itemText';
 import { hasSearchQuery } from '../../domain/library';
 import { useAction } from '../../hooks/useAction';
@@ -29,7 +30,9 @@ export function LibraryFilters({ filter, onChange }) {
         />
         {!hasSearchQuery(filter) && <LayoutButton />}
       </View>
-      <FilterChips filter={filter} onChange={onChange} />
+      <FontScaleLimit>
+        <FilterChips filter={filter} onChange={onChange} />
+      </FontScaleLimit>
     </View>
   );
 }

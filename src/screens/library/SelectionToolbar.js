@@ -6,6 +6,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/graphics/Icon';
 import { useDeleteItems } from '../../components/items/useDeleteItems';
 import { AppText } from '../../components/text/AppText';
+import { FontScaleLimit } from '../../components/text/FontScaleLimit';
 import { formatCount } from '../../domain/formatCount';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
@@ -93,9 +94,11 @@ function ToolbarButton({ label, icon, tone = 'primary', onPress }) {
   return (
     <Touchable label={label} onPress={onPress} style={styles.button}>
       <Icon name={icon} tone={tone} />
-      <AppText variant="caption" weight="semibold" tone={tone} isCentered>
-        {label}
-      </AppText>
+      <FontScaleLimit>
+        <AppText variant="caption" weight="semibold" tone={tone} isCentered>
+          {label}
+        </AppText>
+      </FontScaleLimit>
     </Touchable>
   );
 }

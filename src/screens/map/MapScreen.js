@@ -16,6 +16,7 @@ import { MapLegend } from '../../components/map/MapLegend';
 import { PlaceMap } from '../../components/map/PlaceMap';
 import { useLocateAction } from '../../components/map/useLocateAction';
 import { useMapCamera } from '../../components/map/useMapCamera';
+import { FontScaleLimit } from '../../components/text/FontScaleLimit';
 import { centerCameraOn } from '../../domain/map/camera';
 import { getClusterCamera, resolveCameraTarget } from '../../domain/map/cameraChoice';
 import { useBackHandler } from '../../hooks/useBackHandler';
@@ -97,13 +98,15 @@ export function MapScreen() {
         />
       )}
       <View onLayout={layout.handleControlsLayout} style={[styles.controls, layout.controlsStyle]}>
-        <MapToolbar
-          state={state}
-          onStateChange={updateState}
-          isLocating={isLocating}
-          onRecenter={recenterMap}
-        />
-        <LocationBanner status={status} onAccessChange={refreshLocation} />
+        <FontScaleLimit>
+          <MapToolbar
+            state={state}
+            onStateChange={updateState}
+            isLocating={isLocating}
+            onRecenter={recenterMap}
+          />
+          <LocationBanner status={status} onAccessChange={refreshLocation} />
+        </FontScaleLimit>
       </View>
       <Animated.View style={[styles.aboveSheet, layout.aboveSheetStyle]}>
         {pinnedPlaces.length > 0 && !hasSelection && (
@@ -117,12 +120,14 @@ export function MapScreen() {
         )}
         <MapLegend camera={camera} viewport={viewport} />
         {hasSelection && (
-          <PinCard
-            places={selectedPlaces}
-            position={position}
-            onClose={clearSelection}
-            onLayout={layout.handlePinCardLayout}
-          />
+          <FontScaleLimit>
+            <PinCard
+              places={selectedPlaces}
+              position={position}
+              onClose={clearSelection}
+              onLayout={layout.handlePinCardLayout}
+            />
+          </FontScaleLimit>
         )}
       </Animated.View>
       {status !== 'checking' && !layout.isHidden && (

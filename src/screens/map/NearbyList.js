@@ -70,7 +70,7 @@ const NearbyRow = memo(function NearbyRow({ place, origin, distanceMeters, isMet
         bearingDegrees={getBearingDegrees(origin, place)}
       />
     );
-  return <PlaceRow place={place} trailing={trailing} />;
+  return <PlaceRow place={place} trailing={trailing} isTrailingWide />;
 });
 
 function Direction({ distanceText, bearingDegrees }) {
@@ -101,6 +101,7 @@ const UnpinnedRow = memo(function UnpinnedRow({ place, isFirst }) {
       {isFirst && <SectionHeader title="No pin yet" style={styles.sectionHeader} />}
       <PlaceRow
         place={place}
+        isTrailingWide
         trailing={
           isOwn && (
             <Button

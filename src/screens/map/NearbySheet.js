@@ -8,6 +8,7 @@ import { HANDLE_HEIGHT, NearbyHeaderContext, NearbySheetHandle } from './NearbyS
 import { NoPlaces } from './NoPlaces';
 import { PlaceFilterChips } from './PlaceFilterChips';
 import { AppBottomSheet } from '../../components/overlays/AppBottomSheet';
+import { FontScaleLimit } from '../../components/text/FontScaleLimit';
 import { chooseOrigin, sortByDistance, summarizeNearby } from '../../domain/map/nearby';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useDevice } from '../../hooks/useRuntime';
@@ -84,11 +85,13 @@ export function NearbySheet({
       >
         <View style={styles.content}>
           {hasPlaces && (
-            <PlaceFilterChips
-              filter={state.filter}
-              hasUnpinnedPlaces={unpinnedPlaces.length > 0}
-              onChange={(filter) => onStateChange({ filter })}
-            />
+            <FontScaleLimit>
+              <PlaceFilterChips
+                filter={state.filter}
+                hasUnpinnedPlaces={unpinnedPlaces.length > 0}
+                onChange={(filter) => onStateChange({ filter })}
+              />
+            </FontScaleLimit>
           )}
           <NearbyList
             // A new list starts at its top.

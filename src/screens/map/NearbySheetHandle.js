@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Touchable } from '../../components/controls/Touchable';
 import { SHEET_GRABBER_HEIGHT, SheetGrabber } from '../../components/overlays/SheetGrabber';
 import { AppText } from '../../components/text/AppText';
+import { FontScaleLimit } from '../../components/text/FontScaleLimit';
 import { Headline } from '../../components/text/Headline';
 import { SIZES, SPACING } from '../../theme/metrics';
 
@@ -18,10 +19,10 @@ export const NearbyHeaderContext = createContext(null);
 export function NearbySheetHandle() {
   const headerProps = useContext(NearbyHeaderContext);
   return (
-    <>
+    <FontScaleLimit>
       <SheetGrabber />
       {headerProps && <NearbyHeader {...headerProps} />}
-    </>
+    </FontScaleLimit>
   );
 }
 

@@ -45,6 +45,7 @@ export function PinCard({ places, position, onClose, onLayout }) {
               : undefined
           }
           comment={place.comment || place.address}
+          maxLineCount={1}
           trailing={closeButton}
           hasDivider={false}
         />
@@ -54,7 +55,7 @@ export function PinCard({ places, position, onClose, onLayout }) {
           <FlatList
             data={places}
             renderItem={({ item }) => (
-              <PlaceRow place={item} thumbnailSize={40} hasDivider={false} />
+              <PlaceRow place={item} thumbnailSize={40} maxLineCount={1} hasDivider={false} />
             )}
             style={styles.list}
           />

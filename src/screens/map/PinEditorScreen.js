@@ -16,6 +16,7 @@ import { useMapCamera } from '../../components/map/useMapCamera';
 import { useSavePin } from '../../components/map/useSavePin';
 import { useViewport } from '../../components/map/useViewport';
 import { AppText } from '../../components/text/AppText';
+import { FontScaleLimit } from '../../components/text/FontScaleLimit';
 import { getStreetCamera } from '../../domain/map/camera';
 import { chooseCamera } from '../../domain/map/cameraChoice';
 import { formatCoordinates } from '../../domain/map/format';
@@ -85,7 +86,7 @@ function PinEditor({ item, position, onLocated }) {
   });
 
   return (
-    <>
+    <FontScaleLimit>
       <TopBar
         leading="close"
         title={hasPin(item) ? 'Move the pin' : 'Drop a pin'}
@@ -134,7 +135,7 @@ function PinEditor({ item, position, onLocated }) {
         </View>
         <Button label="Save pin" isLoading={isSaving} onPress={() => saveAndClose(camera)} />
       </ScreenFooter>
-    </>
+    </FontScaleLimit>
   );
 }
 

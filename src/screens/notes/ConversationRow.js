@@ -11,6 +11,7 @@ import { AppText } from '../../components/text/AppText';
 import { getMessageTime } from '../../domain/conversations';
 import { formatShortTime } from '../../domain/timeLabels';
 import { useAccount, useRow, useTables } from '../../hooks/useAccount';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { selectLinkedItem, selectNote } from '../../store/notes';
 import { useStyles } from '../../theme/useStyles';
 
@@ -43,6 +44,8 @@ export const ConversationRow = memo(function ConversationRow({
 }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? 2 : 1;
   const { userId } = useAccount();
   const person = useRow('people', personId);
   const topic = useTables((tables) => selectTopic(tables, conversation, userId));
@@ -60,15 +63,15 @@ export const ConversationRow = memo(function ConversationRow({
     >
       <PersonAvatar person={person} size={48} />
       <View style={styles.lines}>
-        <View style={styles.line}>
-          <AppText variant="title" numberOfLines={1} style={styles.text}>
+        <View style={!isLargeText && styles.line}>
+          <AppText variant="title" numberOfLines={lineCount} style={!isLargeText && styles.text}>
             {name}
           </AppText>
           <AppText variant="label" tone={isUnread ? 'accent' : 'muted'}>
             {timeLabel}
           </AppText>
         </View>
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant="label" numberOfLines={lineCount}>
           {topic}
         </AppText>
         <View style={styles.line}>

@@ -8,6 +8,7 @@ import { PendingPullState } from '../../components/status/PendingPullState';
 import { useAccount, useTables } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import {
   hasPulledConversations,
   markConversationsRead,
@@ -36,6 +37,7 @@ function NoConversations({ onWriteNote }) {
 export function ConversationsScreen({ navigation, route }) {
   const account = useAccount();
   const nowMs = useCurrentTime();
+  const headlineVariant = useIsShortWindow() ? 'subheadline' : 'headline';
   const noteId = route.params?.noteId;
   const allSummaries = useTables((tables) => selectConversationSummaries(tables, account.userId));
   const summaries = noteId
@@ -67,6 +69,7 @@ export function ConversationsScreen({ navigation, route }) {
       label="Private replies to notes"
       title="Your conversations."
       accent="conversations."
+      variant={headlineVariant}
     />
   );
 

@@ -21,10 +21,12 @@ import { SPACING } from '../../theme/metrics';
 function ComposerFootnote({ characterCount, hasError }) {
   return (
     <View style={styles.footnote}>
-      <Icon name="lock-closed-outline" size={14} tone="secondary" />
-      <AppText variant="caption" tone="secondary" style={styles.footnoteText}>
-        Replies come to you privately
-      </AppText>
+      <View style={styles.privacyNote}>
+        <Icon name="lock-closed-outline" size={14} tone="secondary" />
+        <AppText variant="caption" tone="secondary" style={styles.footnoteText}>
+          Replies come to you privately
+        </AppText>
+      </View>
       <AppText
         variant="label"
         tone={hasError ? 'danger' : 'muted'}
@@ -100,6 +102,19 @@ export function NoteComposerScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   content: { gap: 14, paddingTop: SPACING.md },
   input: { lineHeight: 28, marginTop: SPACING.sm, minHeight: 136 },
-  footnote: { alignItems: 'center', flexDirection: 'row', gap: 6 },
-  footnoteText: { flex: 1 },
+  footnote: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    justifyContent: 'flex-end',
+  },
+  privacyNote: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: 6,
+    maxWidth: '100%',
+  },
+  footnoteText: { flexShrink: 1 },
 });

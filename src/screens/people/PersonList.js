@@ -20,6 +20,7 @@ const PersonRow = memo(function PersonRow({ person }) {
       meta={<Handle handle={person.handle} />}
       label={`${person.displayName}, @${person.handle}`}
       trailing={<RelationButton person={person} isInRow />}
+      isTrailingWide
       onPress={() => navigation.navigate('PersonProfile', { userId: person.id })}
     />
   );

@@ -85,7 +85,7 @@ function createStyles({ radii, spacing }) {
     names: { flexShrink: 1, gap: spacing.xxs },
     // Scanners need dark modules inside a light margin, in both themes.
     code: { backgroundColor: LIGHT_COLORS.background, borderRadius: radii.card, padding: 28 },
-    actions: { flexDirection: 'row', gap: spacing.sm },
-    action: { flex: 1 },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    action: { flexGrow: 1 },
   };
 }

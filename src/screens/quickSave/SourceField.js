@@ -8,6 +8,7 @@ import { Icon } from '../../components/graphics/Icon';
 import { AppText } from '../../components/text/AppText';
 import { UserFacingError } from '../../domain/errors';
 import { useAction } from '../../hooks/useAction';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useDevice } from '../../hooks/useRuntime';
 import { useStyles } from '../../theme/useStyles';
 
@@ -16,6 +17,7 @@ const URL_PREFIX_PATTERN = /^https?:\/\/(www\.)?/i;
 /** The "Link or text" input. While it has no focus, it shows only the link that `text` contains. */
 export function SourceField({ text, onChangeText }) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { clipboard } = useDevice();
   const [isFocused, setIsFocused] = useState(false);
   const { url } = useMemo(() => parseSharedText(text), [text]);
@@ -27,7 +29,7 @@ export function SourceField({ text, onChangeText }) {
   });
 
   return (
-    <View style={styles.container}>
+    <View style={isLargeText ? styles.fullRow : styles.container}>
       <PillField
         isInset
         label="Link or text"
@@ -65,6 +67,7 @@ export function SourceField({ text, onChangeText }) {
 function createStyles({ colors, radii, sizes, spacing }) {
   return {
     container: { flex: 1 },
+    fullRow: { width: '100%' },
     pasteButton: { marginRight: spacing.md },
     linkOverlay: {
       alignItems: 'center',

@@ -55,5 +55,5 @@ export function SourceRow({ text, onChangeText, onAddPhotos, location, hasPositi
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  row: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

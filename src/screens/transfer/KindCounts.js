@@ -5,6 +5,7 @@ import { Thumbnail } from '../../components/graphics/Thumbnail';
 import { Card } from '../../components/layout/Card';
 import { AppText } from '../../components/text/AppText';
 import { formatCount } from '../../domain/formatCount';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { memoizeByIdentity } from '../../store/selectors';
 import { SPACING } from '../../theme/metrics';
 
@@ -16,13 +17,15 @@ const countKinds = memoizeByIdentity((items) =>
 
 /** A tile for each kind among `items`, the most numerous first. */
 export function KindCounts({ items }) {
+  const tileStyle = [styles.tile, useIsLargeText() && styles.fullRow];
+
   return (
     <View style={styles.grid}>
       {countKinds(items).map(({ kind, count }) => {
         const label = formatCount(count, kind);
         const [number, noun] = label.split(' ');
         return (
-          <Card key={kind} accessible label={label} isPadded={false} style={styles.tile}>
+          <Card key={kind} accessible label={label} isPadded={false} style={tileStyle}>
             <Thumbnail kind={kind} size={44} iconSize={20} />
             <View>
               <AppText variant="section">{number}</AppText>
@@ -46,4 +49,5 @@ const styles = StyleSheet.create({
     gap: 10,
     padding: 10,
   },
+  fullRow: { flexBasis: '100%' },
 });
