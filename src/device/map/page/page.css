@@ -25,6 +25,11 @@ body,
   background: var(--sea);
 }
 
+/* Leaflet adds the colours of tiles that overlap at a fractional zoom, which draws white seams. */
+#map .grid img {
+  mix-blend-mode: normal;
+}
+
 .leaflet-marker-icon.icon,
 .marker,
 .disc {

@@ -12,7 +12,7 @@ export function createTileRenderer(map) {
   });
 
   return function renderTiles(themeName, tileLayers) {
-    const specs = [{ urlTemplate: GRID_TILES[themeName] }, ...tileLayers];
+    const specs = [{ urlTemplate: GRID_TILES[themeName], className: 'grid' }, ...tileLayers];
     syncLayers(specs.map((spec, zIndex) => ({ ...spec, zIndex })));
   };
 }
