@@ -108,7 +108,7 @@ export function MapScreen() {
           <LocationBanner status={status} onAccessChange={refreshLocation} />
         </FontScaleLimit>
       </View>
-      <Animated.View style={[styles.aboveSheet, layout.aboveSheetStyle]}>
+      <Animated.View pointerEvents="box-none" style={[styles.aboveSheet, layout.aboveSheetStyle]}>
         {pinnedPlaces.length > 0 && !hasSelection && (
           <IconButton
             icon="scan-outline"
@@ -154,7 +154,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     left: SPACING.screen,
     paddingBottom: SPACING.md,
-    pointerEvents: 'box-none',
     position: 'absolute',
     right: SPACING.screen,
   },
