@@ -36,6 +36,8 @@ function ThemedMapView({
     // On iOS the duration only says whether to animate.
     const region = convertCameraToRegion(nextCamera, viewport.width);
     nativeMapRef.current?.animateToRegion(region, isAnimated ? 1 : 0);
+    // MapKit skips the animation of a long jump, and the library then reports no region.
+    reportRegion(region);
   }
 
   function reportRegion(region) {

@@ -58,6 +58,14 @@ test('ignores the region of a map that has no size yet', () => {
   expect(onCameraChange).not.toHaveBeenCalled();
 });
 
+test('reports a requested camera without an event from MapKit', () => {
+  const { onCameraChange, ref } = renderMapView(MapView, { animateToRegion: jest.fn() });
+
+  ref.current.moveCamera(STREET_CAMERA, { isAnimated: true });
+
+  expect(onCameraChange).toHaveBeenCalledWith(STREET_CAMERA);
+});
+
 test('limits the span of a world view to one that MapKit accepts', () => {
   const animateToRegion = jest.fn();
   const { ref } = renderMapView(MapView, { animateToRegion });
