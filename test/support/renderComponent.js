@@ -31,6 +31,6 @@ export async function renderComponent(element) {
   return { navigation };
 }
 
-export function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
+export async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }

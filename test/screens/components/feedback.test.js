@@ -84,7 +84,6 @@ test.each([
   const dialog = { title: 'Sign out?', confirmLabel: 'Sign out', secondaryLabel: 'Sync first' };
   const handleChoice = jest.fn();
   await startAction(({ requestConfirmation }) => requestConfirmation(dialog).then(handleChoice));
-  await screen.findByRole('button', { name: buttonName, disabled: false });
 
   await pressButton(buttonName);
 

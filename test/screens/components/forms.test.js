@@ -53,7 +53,6 @@ test.each([
     const navigation = await renderChangedForm();
 
     await pressButton('Back');
-    await screen.findByRole('button', { name: buttonName, disabled: false });
     await pressButton(buttonName);
 
     expect(navigation.getCurrentRoute().name).toBe(expectedRouteName);

@@ -30,7 +30,6 @@ async function closeChangedSheet() {
   await renderComponent(<CommentEditor />);
   await fireEventAsync.changeText(screen.getByLabelText('Comment'), 'Order the clams');
   await pressButton('Close');
-  await screen.findByRole('button', { name: 'Discard', disabled: false });
 }
 
 test('an open sheet hides the screen from screen readers', async () => {
