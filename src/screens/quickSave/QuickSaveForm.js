@@ -20,6 +20,7 @@ import { findDuplicateItem } from '../../domain/duplicates';
 import { formatCount } from '../../domain/formatCount';
 import { hasContent } from '../../domain/quickSave';
 import { useTables } from '../../hooks/useAccount';
+import { useConfirmDiscard } from '../../hooks/useDiscardGuard';
 
 function useDuplicateItem(itemId, { kind, title, url, lat, lng, address }) {
   const itemTable = useTables((tables) => tables.items);
@@ -46,11 +47,14 @@ export function QuickSaveForm({ isOpen = true, onOpenItem, ...formOptions }) {
   } = useQuickSaveForm(formOptions);
   const location = useCurrentLocation((position) => updateForm({ position }));
   const duplicateItem = useDuplicateItem(form.id, values);
+  const confirmDiscard = useConfirmDiscard();
   const [firstPhoto, ...extraPhotos] = form.photos;
   const itemCount = 1 + extraPhotos.length;
   const saveLabel = itemCount > 1 ? `Save all ${itemCount}` : 'Save';
 
-  function openDuplicate() {
+  async function openDuplicate() {
+    const hasAdditions = Boolean(form.comment) || form.photos.length > 0;
+    if (hasAdditions && !(await confirmDiscard())) return;
     discardForm();
     onOpenItem(duplicateItem);
   }

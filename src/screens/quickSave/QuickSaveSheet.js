@@ -5,15 +5,13 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { QuickSaveForm } from './QuickSaveForm';
 import { useRecoveredDraft } from './useRecoveredDraft';
+import { useReturnToSource } from './useReturnToSource';
 import { isPlaceKind } from '../../../functions/shared/kinds';
 import { useTables } from '../../hooks/useAccount';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useErrorToast, useToast } from '../../hooks/useToast';
 import { deleteDraft } from '../../store/drafts';
 import { listLiveRows } from '../../store/selectors';
-
-/** Long enough to see the stamp before the app that shared returns. */
-const RETURN_DELAY_MS = 700;
 
 /** Returns the drafts, newest first. One that a crash left behind after its save is skipped. */
 function useDrafts() {
@@ -42,9 +40,11 @@ export function QuickSaveSheet({ isOpen, onClose }) {
   const showToast = useToast();
   const drafts = useDrafts();
   const [recoveredDraft, clearRecoveredDraft] = useRecoveredDraft();
+  const setShouldReturn = useReturnToSource({ hasDrafts: drafts.length > 0 });
   useShareErrorToast();
 
   function openItem(item) {
+    setShouldReturn(false);
     navigation.navigate('ItemDetail', { itemId: item.id });
   }
 
@@ -60,7 +60,7 @@ export function QuickSaveSheet({ isOpen, onClose }) {
 
   function confirmSharedSave(items) {
     confirmSave(items);
-    setTimeout(runtime.device.shares.returnToSourceApp, RETURN_DELAY_MS);
+    setShouldReturn(true);
   }
 
   return (

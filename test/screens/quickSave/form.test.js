@@ -87,6 +87,17 @@ describe('text and links', () => {
     expect(app.getByLabelText('Link or text')).toHaveDisplayValue(FILM_URL);
   });
 
+  test('asks before it drops a typed comment to open an earlier save', async () => {
+    const { phone, app } = await openQuickSave();
+    await saveItems(phone.account, [{ kind: 'film', title: 'Heat', url: FILM_URL }]);
+    await app.enterText('Link or text', FILM_URL);
+    await app.enterText('Comment', 'For Friday');
+
+    await app.pressButton('Open it');
+
+    expect(await app.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   test('offers to open a link that is already saved', async () => {
     const { phone, app } = await openQuickSave();
     await saveItems(phone.account, [{ kind: 'film', title: 'Heat', url: FILM_URL }]);
