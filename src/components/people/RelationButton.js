@@ -1,8 +1,8 @@
 import { useAccount, useTables } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
+import { promptForNotifications } from '../../store/notificationPrompt';
 import { followPerson, selectRelation, unblockPerson, unfollowPerson } from '../../store/relations';
-import { selectValue, writeValue } from '../../store/values';
 import { Button } from '../controls/Button';
 
 const BUTTON_PROPS = {
@@ -11,16 +11,10 @@ const BUTTON_PROPS = {
   blocked: { label: 'Unblock', icon: 'ban-outline', variant: 'secondary' },
 };
 
-const NOTIFICATION_PROMPT_KEY = 'hasPromptedForNotifications';
-
 /** Prompts at the first follow on this phone, because until then there is nothing to notify about. */
 async function followAndRequestNotifications(account, person) {
-  const { database, device } = account;
   await followPerson(account, person);
-  if (selectValue(database.getTables(), NOTIFICATION_PROMPT_KEY)) return;
-
-  await writeValue(database, NOTIFICATION_PROMPT_KEY, true);
-  await device.notifications.requestPermission();
+  await promptForNotifications(account);
 }
 
 /** Follow, Unfollow or Unblock. The last two ask first, so a double tap cannot undo itself. */

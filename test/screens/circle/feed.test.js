@@ -16,6 +16,7 @@ import { pushNote } from '../../support/conversations';
 import { createSignedInPhone } from '../../support/phones';
 import { renderTab } from '../../support/renderApp';
 import { scrollList } from '../../support/screenHelpers';
+import { waitUntil } from '../../support/waitUntil';
 
 function scrollFeed(app, offsetPoints) {
   scrollList(app.getByLabelText('Circle activity'), { offsetPoints, contentHeightPoints: 3000 });
@@ -152,4 +153,13 @@ test('pull to refresh shows an edit', async () => {
   fireEvent(app.getByLabelText('Circle activity').findByProps({ refreshing: false }), 'refresh');
 
   expect(await app.findByText('Sommarboken')).toBeOnTheScreen();
+});
+
+test('Circle asks for notification permission on a phone that already follows someone', async () => {
+  const { ana } = await createFollowingPhones();
+  const { permissionState } = ana.device.notifications;
+
+  await renderTab(ana, 'Circle');
+
+  expect(await waitUntil(() => permissionState.promptCount)).toBe(1);
 });
