@@ -7,10 +7,12 @@ import { groupByKey } from '../../domain/groupByKey';
 import { getFolloweeCursorId, putFetchResults } from '../../store/circleRows';
 import { selectFolloweeIds } from '../../store/relations';
 import { memoizeByIdentity } from '../../store/selectors';
+import { MAX_PARALLEL_READS } from '../limitedReader';
 import { createSyncTask } from '../syncTask';
 import { subscribeToNewFollows } from '../tableChanges';
 
-const PEOPLE_PER_WRITE = 20;
+/** Their change markers take one round trip. */
+const PEOPLE_PER_WRITE = MAX_PARALLEL_READS;
 
 const groupByOwner = memoizeByIdentity((table) => groupByKey(table.values(), (row) => row.ownerId));
 
