@@ -7,7 +7,7 @@ const bareDomainFinder = new LinkifyIt({ fuzzyLink: true }).tlds(
   true,
 );
 
-const WEB_SCHEME_PATTERN = /https?:\/\//i;
+export const WEB_SCHEME_PATTERN = /https?:\/\//i;
 // Spaces, quotation marks, the punctuation of Chinese and Japanese, symbols and emoji.
 const URL_END_PATTERN =
   /[\0-\x1f\s<>“”«»…、。，！？；：（）「」『』【】《》\u200b\u2190-\u2bff\ud800-\udfff]/;

@@ -1,5 +1,5 @@
 import { isLinkInSentence, splitLines } from './caption.js';
-import { findLink } from './findLink.js';
+import { findLink, WEB_SCHEME_PATTERN } from './findLink.js';
 import { removeTitleNoise } from './titleNoise.js';
 import { isPlaceKind } from '../kinds.js';
 import { SHARED_TEXT_MAX_LENGTH, TITLE_MAX_LENGTH } from '../limits.js';
@@ -30,7 +30,7 @@ function hasRemark(link, kind) {
 export function findRemark(text, kind) {
   const link = text.length <= SHARED_TEXT_MAX_LENGTH && findLink(text);
   if (!link) return text.trim().length > TITLE_MAX_LENGTH ? text : '';
-  if (/https?:\/\//i.test(link.textAfter)) return text;
+  if (WEB_SCHEME_PATTERN.test(link.textAfter)) return text;
   if (!hasRemark(link, kind)) return '';
 
   // A link inside the text stays, so that its sentence still reads.

@@ -42,14 +42,15 @@ function matchColumnNames(format, cells) {
   return columnIndexes;
 }
 
-function hasColumn(cells, columnName) {
-  return cells.map(normalizeColumnName).includes(normalizeColumnName(columnName));
+function hasAnyColumn(cells, columnNames) {
+  const names = cells.map(normalizeColumnName);
+  return columnNames.some((name) => names.includes(normalizeColumnName(name)));
 }
 
 function findHeader(format, rows) {
   for (const [headerIndex, cells] of rows.entries()) {
     if (cells.filter(Boolean).length < format.requiredFields.length) continue;
-    if (format.excludedColumns?.some((name) => hasColumn(cells, name))) continue;
+    if (format.excludedColumns && hasAnyColumn(cells, format.excludedColumns)) continue;
     const columnIndexes = {
       ...format.inferColumns?.(cells, rows.slice(headerIndex + 1)),
       ...matchColumnNames(format, cells),
@@ -107,7 +108,7 @@ export function* readTable(fileName, rawText) {
   if (!layout) return null;
 
   const { format, headerCells, headerIndex, columnIndexes } = layout;
-  if (PASSWORD_COLUMNS.some((name) => hasColumn(headerCells, name))) {
+  if (hasAnyColumn(headerCells, PASSWORD_COLUMNS)) {
     throw createPasswordFileError(fileName);
   }
 
